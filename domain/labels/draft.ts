@@ -1,0 +1,161 @@
+import { LABEL_FIELD_NAMES, type LabelFields } from './fields';
+
+/** 203 dpi. */
+export const DOTS_PER_MM = 8;
+/** No element comes closer to an edge of the paper than this. */
+export const MARGIN_MM = 2;
+
+export const LABEL_ELEMENT_NAMES = [...LABEL_FIELD_NAMES, 'qr'] as const;
+export type LabelElementName = (typeof LABEL_ELEMENT_NAMES)[number];
+
+export const PAPER_NAMES = ['40x30', '50x30', '60x40'] as const;
+export type PaperName = (typeof PAPER_NAMES)[number];
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+/** The top-left corner of each element, in millimetres from the top-left corner of the paper. */
+export type ElementPositions = Record<LabelElementName, Point>;
+
+export interface LabelSettings {
+  /** The gap between labels on the roll; 0 is continuous paper. */
+  gapMm: number;
+  /** The upper bound of the QR code's side; modules are rounded down to whole dots. */
+  qrMm: number;
+  paper: PaperName;
+  /** The width of the paper on screen, as a percentage of the available width. */
+  previewWidth: number;
+  showQrCaption: boolean;
+  border: boolean;
+}
+
+export interface LabelDraft {
+  fields: LabelFields;
+  layout: ElementPositions;
+  locked: boolean;
+  settings: LabelSettings;
+}
+
+interface Paper {
+  widthMm: number;
+  heightMm: number;
+  titleSizeDots: number;
+  bodySizeDots: number;
+  qrMmRange: Range;
+  defaultLayout: ElementPositions;
+}
+
+function createLayout(
+  firstRowY: number,
+  rowHeight: number,
+  qr: Point,
+): ElementPositions {
+  const getRow = (index: number): Point => ({
+    x: MARGIN_MM,
+    y: firstRowY + index * rowHeight,
+  });
+  return {
+    productionNo: { x: MARGIN_MM, y: MARGIN_MM },
+    date: getRow(0),
+    stage: getRow(1),
+    employeeNo: getRow(2),
+    medium: getRow(3),
+    qr,
+  };
+}
+
+export const PAPERS: Record<PaperName, Paper> = {
+  '40x30': {
+    widthMm: 40,
+    heightMm: 30,
+    titleSizeDots: 30,
+    bodySizeDots: 24,
+    qrMmRange: { min: 10, max: 20 },
+    defaultLayout: createLayout(8.5, 5, { x: 22, y: 9.5 }),
+  },
+  '50x30': {
+    widthMm: 50,
+    heightMm: 30,
+    titleSizeDots: 32,
+    bodySizeDots: 24,
+    qrMmRange: { min: 10, max: 20 },
+    defaultLayout: createLayout(8.5, 5, { x: 31, y: 9.5 }),
+  },
+  '60x40': {
+    widthMm: 60,
+    heightMm: 40,
+    titleSizeDots: 42,
+    bodySizeDots: 32,
+    qrMmRange: { min: 10, max: 30 },
+    defaultLayout: createLayout(11, 7, { x: 40, y: 17 }),
+  },
+};
+
+export const GAP_MM_RANGE: Range = { min: 0, max: 10 };
+export const PREVIEW_WIDTH_RANGE: Range = { min: 60, max: 100 };
+
+export function clamp(value: number, { min, max }: Range): number {
+  'worklet';
+  return Math.min(Math.max(value, min), max);
+}
+
+export function createDraft(date: string): LabelDraft {
+  const paper = '50x30';
+  return {
+    fields: { productionNo: '', date, stage: '', employeeNo: '', medium: '' },
+    layout: PAPERS[paper].defaultLayout,
+    locked: false,
+    settings: {
+      gapMm: 2,
+      qrMm: 16,
+      paper,
+      previewWidth: 90,
+      showQrCaption: false,
+      border: false,
+    },
+  };
+}
+
+export function moveElement(
+  draft: LabelDraft,
+  name: LabelElementName,
+  position: Point,
+): LabelDraft {
+  return draft.locked
+    ? draft
+    : { ...draft, layout: { ...draft.layout, [name]: position } };
+}
+
+export function resetLayout(draft: LabelDraft): LabelDraft {
+  return { ...draft, layout: PAPERS[draft.settings.paper].defaultLayout };
+}
+
+function hasDefaultLayout({ layout, settings }: LabelDraft): boolean {
+  const { defaultLayout } = PAPERS[settings.paper];
+  return LABEL_ELEMENT_NAMES.every(
+    name =>
+      layout[name].x === defaultLayout[name].x &&
+      layout[name].y === defaultLayout[name].y,
+  );
+}
+
+/** A default layout follows a change of paper; a custom layout is kept. */
+export function updateSettings(
+  draft: LabelDraft,
+  changes: Partial<LabelSettings>,
+): LabelDraft {
+  const settings = { ...draft.settings, ...changes };
+  const paper = PAPERS[settings.paper];
+  return {
+    ...draft,
+    layout: hasDefaultLayout(draft) ? paper.defaultLayout : draft.layout,
+    settings: { ...settings, qrMm: clamp(settings.qrMm, paper.qrMmRange) },
+  };
+}
