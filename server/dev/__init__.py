@@ -1,0 +1,1 @@
+"""Development tooling. Production code imports nothing from this package."""

@@ -1,0 +1,7 @@
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lanyuan.core.context import AppContext
+
+
+async def load_public_content(session: AsyncSession, context: AppContext) -> None:
+    pass

@@ -1,0 +1,1 @@
+"""Deletion of a grower's account."""

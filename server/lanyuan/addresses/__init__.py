@@ -1,0 +1,1 @@
+"""Growers' delivery addresses."""

@@ -1,0 +1,1 @@
+"""Staff routes for purchase requests and bindings."""

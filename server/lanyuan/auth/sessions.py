@@ -1,0 +1,142 @@
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+from functools import lru_cache
+from uuid import UUID, uuid4
+
+import jwt
+from sqlalchemy import bindparam, delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from lanyuan.auth.models import AuthSession, Realm
+from lanyuan.core.audit import Actor
+from lanyuan.core.context import AppContext
+from lanyuan.core.error_codes import ErrorCode
+from lanyuan.core.errors import ForbiddenError, UnauthorizedError
+from lanyuan.users.models import StaffAccount, User
+
+SESSION_DURATION = timedelta(days=7)
+TOKEN_ALGORITHM = "HS256"
+
+
+@dataclass(frozen=True, slots=True)
+class Grower:
+    """A signed-in grower, as the database describes them at the time of the request."""
+
+    id: int
+    account: str
+    display_name: str
+    phone: str | None
+    manager_name: str
+    manager_phone: str
+    manager_email: str | None
+    permissions: list[str]
+    app_access: bool
+    session_id: UUID
+    session_expires_at: datetime
+
+
+_IS_VALID_SESSION = (AuthSession.id == bindparam("session_id")) & (
+    AuthSession.expires_at > bindparam("now")
+)
+_READ_GROWER = (
+    select(
+        User.id,
+        User.account,
+        User.display_name,
+        User.phone,
+        User.manager_name,
+        User.manager_phone,
+        User.manager_email,
+        User.permissions,
+        User.app_access,
+        AuthSession.id,
+        AuthSession.expires_at,
+    )
+    .join_from(AuthSession, User)
+    .where(_IS_VALID_SESSION, User.deleted_at.is_(None))
+)
+_READ_STAFF = (
+    select(StaffAccount.account, StaffAccount.id)
+    .join_from(AuthSession, StaffAccount)
+    .where(_IS_VALID_SESSION, StaffAccount.is_active)
+)
+
+
+def _build_token_error() -> UnauthorizedError:
+    return UnauthorizedError(
+        ErrorCode.UNAUTHENTICATED, "The bearer token is missing, invalid, expired or revoked."
+    )
+
+
+@lru_cache(maxsize=4096)
+def _verify_token(token: str, realm: Realm, secret_key: str) -> UUID:
+    key = jwt.Key.load(secret_key, TOKEN_ALGORITHM)
+    try:
+        # Expiry is checked against the session row, with the injected clock.
+        claims = jwt.decode(
+            token, key, [TOKEN_ALGORITHM], {"verify_exp": False}, audience=realm.value
+        )
+    except (jwt.InvalidTokenError, UnicodeError) as error:
+        raise _build_token_error() from error
+    return UUID(claims["jti"])
+
+
+def get_session_id(context: AppContext, *, token: str, realm: Realm) -> UUID:
+    return _verify_token(token, realm, context.settings.secret_key.get_secret_value())
+
+
+def start_session(
+    session: AsyncSession, *, context: AppContext, owner: User | StaffAccount
+) -> tuple[str, datetime]:
+    """Return a new token for `owner` and its expiry."""
+    expires_at = context.clock.now() + SESSION_DURATION
+    auth_session = AuthSession(id=uuid4(), expires_at=expires_at)
+    if isinstance(owner, User):
+        realm, auth_session.user_id = Realm.GROWER, owner.id
+    else:
+        realm, auth_session.staff_id = Realm.STAFF, owner.id
+    session.add(auth_session)
+    claims = {"jti": auth_session.id.hex, "aud": realm.value, "exp": expires_at}
+    key = jwt.Key.load(context.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+    return jwt.encode(claims, key, TOKEN_ALGORITHM), expires_at
+
+
+def check_app_access(app_access: bool) -> None:
+    if not app_access:
+        raise ForbiddenError(ErrorCode.APP_ACCESS_DISABLED, "App access is off for this account.")
+
+
+async def authenticate_grower(context: AppContext, *, token: str) -> Grower:
+    session_id = get_session_id(context, token=token, realm=Realm.GROWER)
+    async with context.database.autocommit_engine.connect() as connection:
+        parameters = {"session_id": session_id, "now": context.clock.now()}
+        row = (await connection.execute(_READ_GROWER, parameters)).first()
+    if row is None:
+        raise _build_token_error()
+    grower = Grower(*row)
+    check_app_access(grower.app_access)
+    return grower
+
+
+async def authenticate_staff(context: AppContext, *, token: str) -> Actor:
+    session_id = get_session_id(context, token=token, realm=Realm.STAFF)
+    async with context.database.autocommit_engine.connect() as connection:
+        parameters = {"session_id": session_id, "now": context.clock.now()}
+        row = (await connection.execute(_READ_STAFF, parameters)).first()
+    if row is None:
+        raise _build_token_error()
+    return Actor(name=row.account, staff_id=row.id)
+
+
+async def revoke_session(session: AsyncSession, *, session_id: UUID) -> None:
+    await session.execute(delete(AuthSession).filter_by(id=session_id))
+
+
+async def revoke_user_sessions(
+    session: AsyncSession, *, user_id: int, except_session_id: UUID | None = None
+) -> None:
+    await session.execute(
+        delete(AuthSession).where(
+            AuthSession.user_id == user_id, AuthSession.id != except_session_id
+        )
+    )

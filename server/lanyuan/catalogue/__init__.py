@@ -1,0 +1,1 @@
+"""The public catalogue: series, varieties and specs."""

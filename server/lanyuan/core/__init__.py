@@ -1,0 +1,1 @@
+"""Settings, database access, errors and helpers that every feature shares."""

@@ -1,0 +1,48 @@
+from typing import Any
+
+from pydantic_core import from_json, to_json
+from sqlalchemy import URL, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+
+CONNECT_TIMEOUT_SECONDS = 2
+POOL_TIMEOUT_SECONDS = 10
+
+
+def parse_database_url(database_url: str) -> URL:
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def _create_engine(database_url: str, pool_size: int, **options: Any) -> AsyncEngine:
+    return create_async_engine(
+        parse_database_url(database_url),
+        pool_size=pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        hide_parameters=True,
+        json_serializer=to_json,
+        json_deserializer=from_json,
+        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        **options,
+    )
+
+
+class Database:
+    """Two connection pools: one for transactions, one that saves the BEGIN and COMMIT round trips.
+
+    `async with database.transaction() as session` commits on exit and rolls back on an exception.
+    `async with database.autocommit() as session` commits each statement as it runs.
+    """
+
+    def __init__(self, database_url: str, pool_size: int) -> None:
+        self.engine = _create_engine(database_url, pool_size)
+        self.autocommit_engine = _create_engine(
+            database_url, pool_size, isolation_level="AUTOCOMMIT", skip_autocommit_rollback=True
+        )
+        self.transaction = async_sessionmaker(self.engine, expire_on_commit=False).begin
+        self.autocommit = async_sessionmaker(
+            self.autocommit_engine, expire_on_commit=False, autoflush=False
+        )
+
+    async def close(self) -> None:
+        await self.engine.dispose()
+        await self.autocommit_engine.dispose()

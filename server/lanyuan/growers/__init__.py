@@ -1,0 +1,1 @@
+"""Staff management of grower accounts."""

@@ -1,0 +1,4 @@
+from fastapi import APIRouter
+
+router = APIRouter(tags=["growers"])
+admin_router = APIRouter(tags=["growers"])

@@ -1,0 +1,1 @@
+"""Reachability, liveness and readiness probes."""

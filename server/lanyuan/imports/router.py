@@ -1,0 +1,4 @@
+from fastapi import APIRouter
+
+router = APIRouter(tags=["imports"])
+admin_router = APIRouter(tags=["imports"])

@@ -1,0 +1,4 @@
+from fastapi import APIRouter
+
+router = APIRouter(tags=["jobs"])
+admin_router = APIRouter(tags=["jobs"])

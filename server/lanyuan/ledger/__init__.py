@@ -1,0 +1,1 @@
+"""Growers' accounts and the append-only ledger."""

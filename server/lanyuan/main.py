@@ -1,0 +1,43 @@
+"""The production entry point of the API: `python -m lanyuan.main`."""
+
+import typer
+import uvicorn
+from fastapi import FastAPI
+
+from lanyuan.app import create_app
+from lanyuan.core.clock import SystemClock
+from lanyuan.core.context import create_context
+from lanyuan.core.logs import configure_logging
+from lanyuan.core.settings import load_production_settings
+
+SHUTDOWN_TIMEOUT_SECONDS = 20
+# Longer than a reverse proxy's usual 60 s, so that the proxy closes idle connections first.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    return create_app(create_context(load_production_settings(), SystemClock()))
+
+
+def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
+    uvicorn.run(
+        "lanyuan.main:create_production_app",
+        factory=True,
+        host=host,
+        port=port,
+        workers=workers,
+        forwarded_allow_ips=load_production_settings().trusted_proxies,
+        log_config=None,
+        access_log=False,
+        server_header=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+    )
+
+
+if __name__ == "__main__":
+    typer.run(serve_api)

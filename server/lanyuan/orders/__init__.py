@@ -1,0 +1,1 @@
+"""Orders that staff create from accepted requests."""

@@ -1,0 +1,4 @@
+from fastapi import APIRouter
+
+router = APIRouter(tags=["production"])
+admin_router = APIRouter(tags=["production"])

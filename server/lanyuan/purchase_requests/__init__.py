@@ -1,0 +1,1 @@
+"""Purchase requests and their states."""

@@ -1,0 +1,1 @@
+"""The specs, prices and months that are bound to each grower."""

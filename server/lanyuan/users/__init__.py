@@ -1,0 +1,1 @@
+"""Grower and staff accounts."""

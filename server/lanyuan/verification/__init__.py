@@ -1,0 +1,1 @@
+"""Cup codes and the authenticity check."""

@@ -1,0 +1,160 @@
+import logging
+import os
+from datetime import UTC, datetime
+from uuid import uuid4
+
+import psycopg
+import pytest
+import structlog
+from httpx import ASGITransport, AsyncClient
+from hypothesis import settings as hypothesis_settings
+from sqlalchemy import event
+
+from dev.databases import build_database_url, create_database, drop_database, migrate_database
+from lanyuan.app import create_app
+from lanyuan.core.context import AppContext
+from lanyuan.core.database import Database
+from lanyuan.core.passwords import PasswordHasher
+from lanyuan.core.settings import Settings
+from lanyuan.metadata import metadata
+from tests.factories import Factory
+from tests.support import SettableClock
+
+START_TIME = datetime(2025, 1, 10, 2, 0, tzinfo=UTC)
+
+hypothesis_settings.register_profile(
+    "seeded", derandomize=True, database=None, deadline=None, max_examples=50
+)
+hypothesis_settings.load_profile("seeded")
+structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    url = build_database_url(f"lanyuan_test_{uuid4().hex[:12]}")
+    create_database(url)
+    try:
+        migrate_database(url)
+        yield url
+    finally:
+        drop_database(url)
+
+
+@pytest.fixture(scope="session")
+async def shared_database(database_url):
+    database = Database(database_url, pool_size=5)
+    yield database
+    await database.close()
+
+
+def delete_all_rows(database_url):
+    """DELETE is much faster than TRUNCATE on small tables. Append-only triggers are suspended."""
+    statements = "".join(
+        f"""IF EXISTS (SELECT FROM "{table.name}") THEN
+            ALTER TABLE "{table.name}" DISABLE TRIGGER USER;
+            DELETE FROM "{table.name}";
+            ALTER TABLE "{table.name}" ENABLE TRIGGER USER;
+        END IF;"""
+        for table in reversed(metadata.sorted_tables)
+    )
+    with psycopg.connect(database_url) as connection:
+        connection.execute(f"SET CONSTRAINTS ALL IMMEDIATE; DO $$ BEGIN {statements} END $$")
+
+
+@pytest.fixture
+def database(shared_database, database_url):
+    """An empty, migrated database."""
+    delete_all_rows(database_url)
+    return shared_database
+
+
+@pytest.fixture
+def clock():
+    """Stands at 10:00 on 10 January 2025 in Shanghai until a test moves it."""
+    return SettableClock(START_TIME)
+
+
+@pytest.fixture
+def settings(database_url, tmp_path):
+    return Settings(
+        database_url=database_url,
+        secret_key="test-secret-key-of-at-least-32-bytes",
+        redis_url=os.environ.get("REDIS_URL") or "redis://127.0.0.1:6379/0",
+        public_base_url="https://lanyuan.test",
+        uploads_directory=tmp_path / "uploads",
+        mail_from="noreply@example.com",
+        applications_email="franchise@example.com",
+    )
+
+
+@pytest.fixture(scope="session")
+def passwords():
+    return PasswordHasher(rounds=4)
+
+
+@pytest.fixture
+def context(settings, clock, database, passwords):
+    return AppContext(settings=settings, clock=clock, database=database, passwords=passwords)
+
+
+@pytest.fixture
+def app(context):
+    return create_app(context)
+
+
+@pytest.fixture
+async def connect(app):
+    """Returns a function that opens an HTTP client with the given default headers."""
+    clients = []
+
+    def open_client(headers=None):
+        transport = ASGITransport(app)
+        clients.append(AsyncClient(transport=transport, base_url="http://api", headers=headers))
+        return clients[-1]
+
+    yield open_client
+    for client in clients:
+        await client.aclose()
+
+
+@pytest.fixture
+def client(connect):
+    """A visitor's client."""
+    return connect()
+
+
+@pytest.fixture
+def factory(context):
+    return Factory(context)
+
+
+@pytest.fixture
+async def grower(factory):
+    """A grower with every permission."""
+    return await factory.create_grower()
+
+
+@pytest.fixture
+async def grower_client(connect, factory, grower):
+    return connect(await factory.sign_in(grower))
+
+
+@pytest.fixture
+async def staff_client(connect, factory):
+    return connect(await factory.sign_in(await factory.create_staff()))
+
+
+@pytest.fixture
+def statements(database):
+    """The SQL statements that have run. Call `clear()` before the action under test."""
+    recorded = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        recorded.append(statement)
+
+    engines = [database.engine.sync_engine, database.autocommit_engine.sync_engine]
+    for engine in engines:
+        event.listen(engine, "before_cursor_execute", record_statement)
+    yield recorded
+    for engine in engines:
+        event.remove(engine, "before_cursor_execute", record_statement)
