@@ -1,0 +1,3 @@
+import { generatedApi } from '../generated';
+
+export const addressesApi = generatedApi.enhanceEndpoints({ endpoints: {} });

@@ -1,0 +1,5 @@
+import { generatedApi } from '../generated';
+
+export const notificationsApi = generatedApi.enhanceEndpoints({
+  endpoints: {},
+});

@@ -1,0 +1,6 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const initialState: { byUserId: Record<string, unknown> } = { byUserId: {} };
+
+export default createSlice({ name: 'labels', initialState, reducers: {} })
+  .reducer;
