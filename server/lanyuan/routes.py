@@ -12,7 +12,6 @@ from lanyuan.contact import router as contact
 from lanyuan.growers import router as growers
 from lanyuan.health import router as health
 from lanyuan.imports import router as imports
-from lanyuan.jobs import router as jobs
 from lanyuan.ledger import router as ledger
 from lanyuan.media import router as media
 from lanyuan.notifications import router as notifications
@@ -46,7 +45,6 @@ APP_ROUTERS = [
     account_deletion.router,
     growers.router,
     admin.router,
-    jobs.router,
     imports.router,
 ]
 ADMIN_ROUTERS = [
@@ -59,13 +57,9 @@ ADMIN_ROUTERS = [
     orders.admin_router,
     production.admin_router,
     ledger.admin_router,
-    notifications.admin_router,
     auth.admin_router,
-    recovery.admin_router,
-    account_deletion.admin_router,
     growers.admin_router,
     admin.admin_router,
-    jobs.admin_router,
     imports.admin_router,
 ]
 

@@ -1,4 +1,0 @@
-from fastapi import APIRouter
-
-router = APIRouter(tags=["jobs"])
-admin_router = APIRouter(tags=["jobs"])
