@@ -6,6 +6,7 @@ import type { NetworkMonitor } from './network';
 import type { NotificationPresenter } from './notifications';
 import type { PermissionService } from './permissions';
 import type { PhotoLibrary } from './photoLibrary';
+import type { PushService } from './push';
 import type { ScannerProps } from './scanner';
 import type { SharingService } from './sharing';
 import type { KeyValueStorage } from './storage';
@@ -27,6 +28,7 @@ export interface Device {
   links: LinkOpener;
   sharing: SharingService;
   notifications: NotificationPresenter;
+  push: PushService;
   Scanner: ComponentType<ScannerProps>;
   /** Null when the build has no map token. */
   MapPreview: ComponentType<MapPreviewProps> | null;
