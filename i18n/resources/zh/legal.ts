@@ -1,0 +1,4 @@
+import type { legal as english } from '../en/legal';
+import type { ChineseResource } from '../schema';
+
+export const legal: ChineseResource<typeof english> = {};

@@ -1,0 +1,4 @@
+import type { notifications as english } from '../en/notifications';
+import type { ChineseResource } from '../schema';
+
+export const notifications: ChineseResource<typeof english> = {};
