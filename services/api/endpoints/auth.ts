@@ -1,3 +1,3 @@
 import { generatedApi } from '../generated';
 
-export const authApi = generatedApi.enhanceEndpoints({ endpoints: {} });
+export const { useSignInMutation } = generatedApi;

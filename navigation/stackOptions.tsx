@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { RouteGuard } from './RouteGuard';
+
+interface ScreenLayoutProps {
+  route: { name: string };
+  children: ReactElement;
+}
+
+/** Screens draw their own headers, and each passes the guard. */
+export const stackOptions = {
+  screenOptions: { headerShown: false },
+  screenLayout: ({ route, children }: ScreenLayoutProps): ReactElement => (
+    <RouteGuard routeName={route.name}>{children}</RouteGuard>
+  ),
+};

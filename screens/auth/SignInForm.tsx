@@ -1,0 +1,176 @@
+import { useNavigation } from '@react-navigation/native';
+import { makeStyles } from '@rneui/themed';
+import type { ReactElement } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { RowCard } from '../../components/Card';
+import {
+  ControlledTextField,
+  PasswordField,
+} from '../../components/forms/ControlledTextField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
+import { IconBadge } from '../../components/IconBadge';
+import { BackHeader } from '../../components/layout/headers';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollContent } from '../../components/layout/ScrollContent';
+import { MenuRow } from '../../components/MenuRow';
+import { Notice } from '../../components/Notice';
+import { formatMinutesAndSeconds } from '../../domain/dates';
+import { useErrorText } from '../../hooks/useErrorText';
+import { useSubmitErrorHandler } from '../../hooks/useSubmitErrorHandler';
+import type { Credentials } from '../../services/api/generated';
+import { useAppSelector } from '../../store/hooks';
+import { selectWasExpired } from '../../store/session';
+import { layout } from '../../styles/layout';
+import { spacing } from '../../theme';
+import { useSignIn } from './useSignIn';
+
+interface SignInFormProps {
+  /** The first screen of a tab has no back button. */
+  isTabRoot: boolean;
+  onSignedIn?(): void;
+}
+
+export function SignInForm({
+  isTabRoot,
+  onSignedIn,
+}: SignInFormProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const getErrorText = useErrorText();
+  const wasExpired = useAppSelector(selectWasExpired);
+  const form = useForm<Credentials>({
+    defaultValues: { account: '', password: '' },
+  });
+  const handleSubmitError = useSubmitErrorHandler(form);
+  const { signIn, error, lockSeconds } = useSignIn(
+    useWatch({ control: form.control, name: 'account' }),
+  );
+
+  const submitForm = form.handleSubmit(async credentials => {
+    const signInError = await signIn(credentials);
+    if (signInError === null) {
+      onSignedIn?.();
+    } else if (signInError.fields) {
+      handleSubmitError(signInError);
+    }
+  });
+
+  const footer = (
+    <>
+      {error && (
+        <Notice
+          tone="error"
+          title={getErrorText(error)}
+          testID="sign-in-error"
+        />
+      )}
+      {lockSeconds > 0 && (
+        <AppText variant="label" color="error" testID="sign-in-lock">
+          {t('auth.locked', { time: formatMinutesAndSeconds(lockSeconds) })}
+        </AppText>
+      )}
+      <SubmitButton
+        title={t('auth.signIn')}
+        onPress={submitForm}
+        loading={form.formState.isSubmitting}
+        disabled={lockSeconds > 0}
+        testID="sign-in-submit"
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={!isTabRoot && <BackHeader title={t('auth.signIn')} />}
+      footer={footer}
+      testID="sign-in-screen"
+    >
+      <ScrollContent>
+        <View style={[styles.welcome, isTabRoot && styles.tabWelcome]}>
+          <IconBadge icon="flower-outline" size={64} />
+          <AppText
+            variant="title"
+            color="primary"
+            align="center"
+            role="heading"
+          >
+            {t('auth.title')}
+          </AppText>
+          <AppText color="muted" align="center">
+            {t(wasExpired ? 'auth.expired' : 'auth.subtitle')}
+          </AppText>
+        </View>
+        <ControlledTextField
+          control={form.control}
+          name="account"
+          label={t('auth.account')}
+          rules={{
+            validate: account =>
+              account.trim() !== '' || t('auth.accountRequired'),
+          }}
+          autoCapitalize="none"
+          autoCorrect={false}
+          autoComplete="username"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('password')}
+          testID="sign-in-account"
+        />
+        <PasswordField
+          control={form.control}
+          name="password"
+          label={t('auth.password')}
+          rules={{ required: t('auth.passwordRequired') }}
+          autoComplete="current-password"
+          returnKeyType="go"
+          onSubmitEditing={() => submitForm()}
+          testID="sign-in-password"
+        />
+        <View style={layout.spread}>
+          <Button
+            variant="link"
+            title={t('auth.recoverAccount')}
+            onPress={() => navigation.navigate('RecoverAccount')}
+            testID="sign-in-recover-account"
+          />
+          <Button
+            variant="link"
+            title={t('auth.resetPassword')}
+            onPress={() => navigation.navigate('ResetPassword')}
+            testID="sign-in-reset-password"
+          />
+        </View>
+        <RowCard>
+          <MenuRow
+            icon="storefront-outline"
+            title={t('auth.join')}
+            onPress={() => navigation.navigate('Join')}
+            testID="sign-in-join"
+          />
+          <MenuRow
+            icon="lock-closed-outline"
+            title={t('auth.privacy')}
+            onPress={() => navigation.navigate('Privacy')}
+            testID="sign-in-privacy"
+          />
+          <MenuRow
+            icon="document-text-outline"
+            title={t('auth.terms')}
+            onPress={() => navigation.navigate('Terms')}
+            testID="sign-in-terms"
+          />
+        </RowCard>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles({
+  welcome: { alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm },
+  tabWelcome: { paddingTop: spacing.xl },
+});

@@ -1,0 +1,7 @@
+import { LabelsScreen } from './LabelsScreen';
+import { PrintHistoryScreen } from './PrintHistoryScreen';
+
+export const labelsScreens = {
+  Labels: LabelsScreen,
+  PrintHistory: PrintHistoryScreen,
+};

@@ -1,0 +1,4 @@
+import { PrivacyScreen } from './PrivacyScreen';
+import { TermsScreen } from './TermsScreen';
+
+export const legalScreens = { Privacy: PrivacyScreen, Terms: TermsScreen };

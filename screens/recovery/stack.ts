@@ -1,0 +1,7 @@
+import { RecoverAccountScreen } from './RecoverAccountScreen';
+import { ResetPasswordScreen } from './ResetPasswordScreen';
+
+export const recoveryScreens = {
+  ResetPassword: ResetPasswordScreen,
+  RecoverAccount: RecoverAccountScreen,
+};
