@@ -43,7 +43,6 @@ APP_ROUTERS = [
     auth.router,
     recovery.router,
     account_deletion.router,
-    growers.router,
     admin.router,
     imports.router,
 ]

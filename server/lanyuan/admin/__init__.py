@@ -1,1 +1,1 @@
-"""Staff routes for purchase requests and bindings."""
+"""Staff routes for purchase requests and the audit log, and what all staff routes share."""

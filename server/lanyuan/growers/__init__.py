@@ -1,1 +1,1 @@
-"""Staff management of grower accounts."""
+"""Staff management of grower accounts and their bindings."""
