@@ -8,6 +8,7 @@ from lanyuan.core.context import AppContext
 from lanyuan.core.error_handlers import add_error_handlers
 from lanyuan.core.error_responses import add_implied_errors, declare_errors
 from lanyuan.core.middleware import BodyLimitMiddleware, RequestMiddleware
+from lanyuan.core.response_cache import ResponseCache
 from lanyuan.notifications.lifespan import run_live_updates
 from lanyuan.routes import add_routes
 
@@ -48,6 +49,7 @@ class Api(FastAPI):
 def create_app(context: AppContext) -> FastAPI:
     app = Api()
     app.state.context = context
+    app.state.response_cache = ResponseCache()
     add_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_JSON_BYTES)
     app.add_middleware(RequestMiddleware)

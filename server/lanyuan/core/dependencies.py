@@ -2,6 +2,7 @@
 
 from collections.abc import AsyncIterator
 from datetime import datetime
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Header
@@ -21,7 +22,15 @@ async def get_now(connection: HTTPConnection) -> datetime:
 
 
 async def get_client_address(connection: HTTPConnection) -> str:
-    return connection.client.host if connection.client else "unknown"
+    """Return the subject of rate limits. One IPv6 subscriber controls a whole /64 network."""
+    host = connection.client.host if connection.client else "unknown"
+    if ":" not in host:
+        return host
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 async def open_autocommit_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:

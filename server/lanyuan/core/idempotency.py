@@ -37,7 +37,7 @@ async def run_idempotently(
     session: AsyncSession,
     *,
     scope: str,
-    key: str,
+    key: str | None,
     payload: object,
     now: datetime,
     operation: Callable[[], Awaitable[int]],
@@ -46,7 +46,10 @@ async def run_idempotently(
 
     `session` must be a transaction. A concurrent call with the same key waits for it to end, and
     a rollback frees the key. The same key with another `payload` raises `ConflictError`.
+    Without a `key`, `operation` always runs.
     """
+    if key is None:
+        return await operation()
     connection = await session.connection()
     fingerprint = sha256(to_json(payload)).digest()
     record_key = {"record_scope": scope, "record_key": key}
