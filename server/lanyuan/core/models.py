@@ -38,6 +38,8 @@ class Entity(Base):
     """A table with a generated integer primary key."""
 
     __abstract__ = True
+    # An UPDATE would otherwise expire generated columns, and async code cannot load them lazily.
+    __mapper_args__ = {"eager_defaults": True}  # noqa: RUF012
 
     id: Mapped[int] = mapped_column(Identity(), primary_key=True, sort_order=-1)
 
