@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">兰源</string>
+</resources>
