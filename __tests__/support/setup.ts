@@ -1,0 +1,8 @@
+import { configureGlobal } from 'fast-check';
+
+configureGlobal({ seed: 20250110 });
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

@@ -1,0 +1,24 @@
+@font-face {
+  font-family: Manrope-Bold;
+  src: url('../../assets/fonts/Manrope-Bold.ttf');
+}
+@font-face {
+  font-family: Manrope-SemiBold;
+  src: url('../../assets/fonts/Manrope-SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../../assets/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Ionicons;
+  src: url('../../node_modules/@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}

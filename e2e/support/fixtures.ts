@@ -1,0 +1,36 @@
+import { test as base, expect } from '@playwright/test';
+import { getDemoAccount } from './accounts';
+import { signInStaff, type HttpClient } from './api';
+import { AppDriver } from './AppDriver';
+import { createGrower, type GrowerOptions, type TestGrower } from './growers';
+
+export { expect, getDemoAccount };
+
+export interface Fixtures {
+  fontScale: number;
+  app: AppDriver;
+  staff: HttpClient;
+  createGrower(options?: GrowerOptions): Promise<TestGrower>;
+}
+
+export const test = base.extend<Fixtures>({
+  fontScale: [1, { option: true }],
+
+  app: async ({ page, fontScale }, provide) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', error => uncaughtErrors.push(error));
+    const app = new AppDriver(page);
+    await app.install({ fontScale, hasSystemBars: true });
+    await provide(app);
+    expect(uncaughtErrors).toEqual([]);
+  },
+
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern
+  staff: async ({}, provide) => {
+    await provide(await signInStaff(getDemoAccount('staff')));
+  },
+
+  createGrower: async ({ staff }, provide) => {
+    await provide(options => createGrower(staff, options));
+  },
+});
