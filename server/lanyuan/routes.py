@@ -20,6 +20,7 @@ from lanyuan.production import router as production
 from lanyuan.purchase_requests import router as purchase_requests
 from lanyuan.recovery import router as recovery
 from lanyuan.shop import router as shop
+from lanyuan.summary import router as summary
 from lanyuan.users import router as users
 from lanyuan.verification import router as verification
 
@@ -39,11 +40,11 @@ APP_ROUTERS = [
     orders.router,
     production.router,
     ledger.router,
+    summary.router,
     notifications.router,
     auth.router,
     recovery.router,
     account_deletion.router,
-    admin.router,
     imports.router,
 ]
 ADMIN_ROUTERS = [

@@ -1,6 +1,8 @@
+from typing import Annotated
+
 from pydantic import ConfigDict
 
-from lanyuan.core.fields import Note
+from lanyuan.core.fields import Note, limit_text
 from lanyuan.core.schemas import Schema
 
 
@@ -14,6 +16,12 @@ class NoteInput(StaffInput):
     """The grower sees `note`."""
 
     note: Note = ""
+
+
+class ReasonInput(StaffInput):
+    """The grower sees `note`, which gives the reason."""
+
+    note: Annotated[str, limit_text(500)]
 
 
 NO_NOTE = NoteInput()
