@@ -7,6 +7,7 @@ from lanyuan.applications import router as applications
 from lanyuan.articles import router as articles
 from lanyuan.auth import router as auth
 from lanyuan.auth.dependencies import require_staff
+from lanyuan.catalogue import admin_router as catalogue_admin
 from lanyuan.catalogue import router as catalogue
 from lanyuan.contact import router as contact
 from lanyuan.growers import router as growers
@@ -22,6 +23,7 @@ from lanyuan.recovery import router as recovery
 from lanyuan.shop import router as shop
 from lanyuan.summary import router as summary
 from lanyuan.users import router as users
+from lanyuan.verification import page_router as verification_page
 from lanyuan.verification import router as verification
 
 # Routes are matched in this order, so the most used come first.
@@ -37,6 +39,7 @@ APP_ROUTERS = [
     articles.router,
     contact.router,
     applications.router,
+    verification_page.page_router,
     orders.router,
     production.router,
     ledger.router,
@@ -48,7 +51,7 @@ APP_ROUTERS = [
     imports.router,
 ]
 ADMIN_ROUTERS = [
-    catalogue.admin_router,
+    catalogue_admin.admin_router,
     verification.admin_router,
     media.admin_router,
     articles.admin_router,
