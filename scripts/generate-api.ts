@@ -56,4 +56,4 @@ async function main(): Promise<void> {
   }
 }
 
-void main();
+main();
