@@ -153,14 +153,9 @@ module.exports = {
     'services/api/generated.ts',
   ],
   reportUnusedDisableDirectives: true,
-  rules: {
-    // Printer commands and bitmaps are bit fields.
-    'no-bitwise': 'off',
-  },
   overrides: [
     {
-      files: ['*.ts', '*.tsx', '*.mts'],
-      parser: '@typescript-eslint/parser',
+      files: ['*.ts', '*.tsx'],
       rules: {
         '@typescript-eslint/no-unused-vars': [
           'error',
