@@ -1,3 +1,5 @@
+const preset = require('@react-native/jest-preset');
+
 // Packages that React Native's export conditions resolve to ES modules or Flow.
 const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
@@ -18,7 +20,7 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/(server|.cache|build)/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '\\.mjs$': 'babel-jest', ...preset.transform },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],

@@ -10,15 +10,14 @@ import {
 import { useEffect, useEffectEvent, useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import type { MapPreviewProps } from '../services/device/map';
-import { lightPalette } from '../theme';
 
 const ZOOM_LEVEL = 14;
 const LABEL_LOCALE = { locale: 'current' };
 const MARKER_STYLE = {
   circleRadius: 9,
-  circleColor: lightPalette.primary,
+  circleColor: '#6B2456',
   circleStrokeWidth: 3,
-  circleStrokeColor: lightPalette.onPrimary,
+  circleStrokeColor: '#FFFFFF',
 };
 
 /**

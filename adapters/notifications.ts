@@ -6,7 +6,6 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { NotificationPresenter } from '../services/device/notifications';
-import { lightPalette } from '../theme';
 
 type PressListener = (data: Record<string, string>) => void;
 
@@ -57,7 +56,7 @@ export function createNotificationPresenter(): NotificationPresenter {
         android: {
           channelId: CHANNEL_ID,
           smallIcon: 'ic_notification',
-          color: lightPalette.primary,
+          color: '#6B2456',
           pressAction: { id: 'default' },
         },
         ios: { sound: 'default' },

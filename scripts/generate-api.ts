@@ -28,7 +28,6 @@ async function generateFiles(): Promise<Record<string, string>> {
     prettierConfigFile: '.prettierrc.js',
     encodePathParams: true,
     useUnknown: true,
-    mergeReadWriteOnly: true,
     filterEndpoints: (_name, { path }) => !NON_APP_PATH.test(path),
     endpointOverrides: [
       // Verifying counts a query and a statement is a download: neither may be cached or refetched.
@@ -57,4 +56,4 @@ async function main(): Promise<void> {
   }
 }
 
-main();
+void main();

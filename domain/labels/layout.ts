@@ -9,7 +9,6 @@ import {
   type LabelElementName,
   type Point,
 } from './draft';
-import type { LabelFieldName } from './fields';
 import type { Contour, LabelFont } from './font';
 import { layoutText, MIN_TEXT_SIZE_DOTS, type TextBlock } from './text';
 
@@ -67,11 +66,6 @@ export function clampToPaper(position: Point, size: Size, paper: Size): Point {
       max: paper.height - MARGIN_DOTS - size.height,
     }),
   };
-}
-
-/** Returns the field whose text an element shows. */
-export function getElementField(name: LabelElementName): LabelFieldName {
-  return name === 'qr' ? 'productionNo' : name;
 }
 
 function translateContours(contours: Contour[], offset: Point): Contour[] {
@@ -152,7 +146,7 @@ export function layoutLabel(
   }
 
   const elements = LABEL_ELEMENT_NAMES.flatMap(name => {
-    const text = fields[getElementField(name)];
+    const text = fields[name === 'qr' ? 'productionNo' : name];
     if (text === '') {
       return [];
     }

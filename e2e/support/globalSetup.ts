@@ -1,13 +1,10 @@
+import type { ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 import type { FullConfig } from '@playwright/test';
-import {
-  startPythonModule,
-  stopProcess,
-  waitForUrl,
-} from '../../scripts/support/processes';
+import { startPythonModule, waitForApi } from '../../scripts/support/devServer';
 import { ROOT_DIRECTORY } from '../../scripts/support/paths';
 import { probePort } from '../../scripts/support/ports';
 import { getDemoAccount } from './accounts';
@@ -39,6 +36,12 @@ async function measureClockOffset(apiUrl: string) {
   return Date.parse(expiresAt) - TOKEN_LIFETIME_MS - Date.now();
 }
 
+async function stopProcess(child: ChildProcess) {
+  if (child.kill()) {
+    await once(child, 'exit');
+  }
+}
+
 /** Starts the API, the worker and a static preview build on free ports, with a database of their own. */
 export default async function setUpRun(config: FullConfig) {
   const startedAt = Date.now();
@@ -63,7 +66,7 @@ export default async function setUpRun(config: FullConfig) {
 
   try {
     const previewServer = await startPreview(buildDirectory);
-    await waitForUrl(`${apiUrl}/health/ping`, api);
+    await waitForApi(apiUrl, api);
     setRunEnvironment({
       apiUrl,
       previewUrl: new URL(previewServer.resolvedUrls!.local[0]!).origin,

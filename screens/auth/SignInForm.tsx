@@ -31,13 +31,11 @@ import { useSignIn } from './useSignIn';
 interface SignInFormProps {
   /** The first screen of a tab has no back button. */
   isTabRoot: boolean;
-  initialAccount?: string;
   onSignedIn?(): void;
 }
 
 export function SignInForm({
   isTabRoot,
-  initialAccount = '',
   onSignedIn,
 }: SignInFormProps): ReactElement {
   const { t } = useTranslation();
@@ -46,7 +44,7 @@ export function SignInForm({
   const getErrorText = useErrorText();
   const wasExpired = useAppSelector(selectWasExpired);
   const form = useForm<Credentials>({
-    defaultValues: { account: initialAccount, password: '' },
+    defaultValues: { account: '', password: '' },
   });
   const handleSubmitError = useSubmitErrorHandler(form);
   const { signIn, error, lockSeconds } = useSignIn(

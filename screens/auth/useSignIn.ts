@@ -1,5 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useSignInMutation } from '../../services/api/endpoints/auth';
 import { toApiError, type ApiError } from '../../services/api/errors';
@@ -28,9 +27,6 @@ export function useSignIn(account: string): SignIn {
   const [lastFailure, setLastFailure] = useState<SignInFailure>();
   const failure = lastFailure?.account === account ? lastFailure : undefined;
   const lockSeconds = useCountdown(failure?.lockDeadlineMs);
-
-  // A password reset on another screen lifts the lock.
-  useFocusEffect(useCallback(() => () => setLastFailure(undefined), []));
 
   const signIn = async (credentials: Credentials): Promise<ApiError | null> => {
     setLastFailure(undefined);

@@ -48,7 +48,6 @@ APP_ROUTERS = [
     auth.router,
     recovery.router,
     account_deletion.router,
-    imports.router,
 ]
 ADMIN_ROUTERS = [
     catalogue_admin.admin_router,

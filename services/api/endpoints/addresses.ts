@@ -1,18 +1,3 @@
 import { generatedApi } from '../generated';
 
-export const {
-  useCreateAddressMutation,
-  useDeleteAddressMutation,
-  useListAddressesQuery,
-  useUpdateAddressMutation,
-} = generatedApi.enhanceEndpoints({
-  endpoints: {
-    listAddresses: {
-      providesTags: ['Addresses'],
-      extraOptions: { persist: 'private' },
-    },
-    createAddress: { invalidatesTags: ['Addresses'] },
-    updateAddress: { invalidatesTags: ['Addresses'] },
-    deleteAddress: { invalidatesTags: ['Addresses'] },
-  },
-});
+export const addressesApi = generatedApi.enhanceEndpoints({ endpoints: {} });

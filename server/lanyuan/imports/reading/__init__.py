@@ -1,0 +1,1 @@
+"""Reads a CSV or XLSX file into rows of typed values."""

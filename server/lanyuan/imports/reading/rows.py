@@ -1,0 +1,137 @@
+"""Turns the text rows of a table into typed values, and collects every fault by row and column."""
+
+import re
+from collections.abc import Iterator, Mapping, Sequence
+from dataclasses import dataclass
+from typing import Any, TypeVar
+
+from pydantic import BaseModel, ValidationError
+
+from lanyuan.core.csv_export import unescape_formula
+from lanyuan.imports.issues import (
+    MAX_REPORTED_ISSUES,
+    ImportIssue,
+    InvalidFileError,
+    IssueLimitError,
+)
+from lanyuan.imports.reading.columns import Column, Table
+
+Model = TypeVar("Model", bound=BaseModel)
+
+SPREADSHEET_ERRORS = frozenset(
+    {"#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", "#NULL!", "#SPILL!", "#CALC!"}
+)
+# `="0123"` is the usual way to keep digits as text in a CSV file.
+TEXT_FORMULA = re.compile(r'="([^"]*)"')
+ZERO_WIDTH_CHARACTERS = "\u200b\u2060\ufeff\u202c\u202d"
+MAX_QUOTED_LENGTH = 40
+VALUE_REQUIRED = "a value is required"
+
+
+@dataclass(frozen=True, slots=True)
+class Row:
+    """`values` holds a parsed value, or None for an empty cell, for each column of the header."""
+
+    number: int
+    values: dict[str, Any]
+
+    def select_values(self, *fields: str) -> dict[str, Any]:
+        """Return the values of those `fields` whose cells are present and not empty."""
+        return {field: value for field in fields if (value := self.values.get(field)) is not None}
+
+
+class RowSource:
+    """Yields the rows whose cells all parse, and records an issue for each cell that does not."""
+
+    def __init__(self, table: Table, columns: Sequence[Column], max_row_count: int) -> None:
+        self.table = table
+        self.max_row_count = max_row_count
+        self.row_count = 0
+        self.issues: list[ImportIssue] = []
+        self._headers_by_field = {column.field: column.english_header for column in columns} | {
+            column.field: table.header.cells[index]
+            for index, column in table.header.columns_by_index.items()
+        }
+
+    def __iter__(self) -> Iterator[Row]:
+        header = self.table.header
+        for row_number, raw_cells in self.table.rows:
+            cells = [_clean_cell(cell) if cell else cell for cell in raw_cells]
+            cells += [""] * (len(header.cells) - len(cells))
+            is_blank = not any(cells[index] for index in header.columns_by_index)
+            if is_blank or cells[: len(header.cells)] == header.cells:
+                continue
+            self.row_count += 1
+            if self.row_count > self.max_row_count:
+                raise InvalidFileError(f"the file has over {self.max_row_count:,} rows; split it")
+            if row := self._parse_row(row_number, cells):
+                yield row
+
+    def add_issue(self, row_number: int, field: str | None, message: str) -> None:
+        column = self._headers_by_field.get(field, field) if field else None
+        self.issues.append(ImportIssue(row_number, column, message))
+        if len(self.issues) == MAX_REPORTED_ISSUES:
+            raise IssueLimitError
+
+    def validate(
+        self,
+        row: Row,
+        schema: type[Model],
+        values: Mapping[str, Any],
+        default_field: str | None = None,
+    ) -> Model | None:
+        """Check `values` with a schema of the staff API, and record each of its errors.
+
+        An error in a schema field that has no column is recorded under `default_field`.
+        """
+        try:
+            return schema.model_validate(values)
+        except ValidationError as error:
+            for detail in error.errors():
+                field = _find_field(schema, detail["loc"])
+                message = VALUE_REQUIRED if detail["type"] == "missing" else detail["msg"]
+                self.add_issue(
+                    row.number, field if field in self._headers_by_field else default_field, message
+                )
+            return None
+
+    def _parse_row(self, row_number: int, cells: list[str]) -> Row | None:
+        header = self.table.header
+        if any(cells[len(header.cells) :]):
+            message = "the row has more cells than the header; quote any value with a separator"
+            self.add_issue(row_number, None, message)
+            return None
+
+        values = {}
+        for index, column in header.columns_by_index.items():
+            try:
+                values[column.field] = _parse_cell(cells[index], column)
+            except ValueError as error:
+                is_quoted = cells[index] and not column.is_secret
+                quotation = f'"{cells[index][:MAX_QUOTED_LENGTH]}": ' if is_quoted else ""
+                self.add_issue(row_number, column.field, f"{quotation}{error}")
+        return Row(row_number, values) if len(values) == len(header.columns_by_index) else None
+
+
+def _clean_cell(cell: str) -> str:
+    text = cell.strip().strip(ZERO_WIDTH_CHARACTERS).strip()
+    if text.startswith("=") and (match := TEXT_FORMULA.fullmatch(text)):
+        return match[1]
+    return unescape_formula(text) if text.startswith("'") else text
+
+
+def _parse_cell(text: str, column: Column) -> object:
+    if text in SPREADSHEET_ERRORS:
+        raise ValueError("the cell holds a spreadsheet error")
+    if text:
+        return column.parse(text)
+    if column.is_value_required:
+        raise ValueError(VALUE_REQUIRED)
+    return None
+
+
+def _find_field(schema: type[BaseModel], location: tuple[int | str, ...]) -> str | None:
+    names = (
+        name for name, field in schema.model_fields.items() if {name, field.alias} & {*location}
+    )
+    return next(names, None)

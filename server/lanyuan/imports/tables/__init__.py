@@ -1,0 +1,1 @@
+"""The columns, import and export of each kind of table."""
