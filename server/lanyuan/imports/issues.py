@@ -1,8 +1,10 @@
 """What an import reports when it refuses a file."""
 
+import json
 from dataclasses import dataclass
 
 MAX_REPORTED_ISSUES = 1000
+MAX_QUOTED_LENGTH = 100
 
 
 @dataclass(frozen=True)
@@ -29,3 +31,8 @@ class InvalidFileError(Exception):
 
 class IssueLimitError(Exception):
     """`MAX_REPORTED_ISSUES` faults were found, so the rest of the file is not checked."""
+
+
+def quote_cell(text: str) -> str:
+    """Quote a cell for a message, shortened and with its control characters escaped."""
+    return json.dumps(text[:MAX_QUOTED_LENGTH], ensure_ascii=False)

@@ -48,6 +48,7 @@ async def test_name_in_another_case_is_the_same_variety(tables, factory):
         ("B,Swan,2.5,flask,flask,White", "series"),
         ("A,Swan,2.5,flask,flask,Red", "colour"),
         ("A,Swan,1.7,flask,jar,White", "unit"),
+        ("Prepared by,Li,,,,", "size"),
         ("A,,2.5,flask,flask,", "variety"),
         ("A,Swan,2.5,,flask,", "stage"),
         ("A,Swan,2.5,flask,,", "unit"),

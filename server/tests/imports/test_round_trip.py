@@ -25,8 +25,8 @@ def parse_csv(content):
 async def awkward_records(tables, factory):
     for kind in TableKind:
         await tables.import_content(kind, read_template(kind))
-    await factory.create_series(name="@empty")
-    await factory.create_variety(name="-no specs", description='a, "b";\r\n=c')
+    series = await factory.create_series(name="@series")
+    await factory.create_variety(series, name="-no specs", description='a, "b";\r\n=c')
     variety = await factory.create_variety(name='=HYPERLINK("x")', colour="'=1")
     grower = await factory.create_grower(manager_phone="+86 20 1234", permissions=[])
     await factory.create_binding(grower, await factory.create_spec(variety), price_fen=5)

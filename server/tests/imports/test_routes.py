@@ -51,7 +51,7 @@ async def test_file_over_the_limit_is_refused(staff_client):
 
 
 async def test_export_is_a_csv_attachment(staff_client, factory):
-    await factory.create_series(name="大花")
+    await factory.create_variety(name="大花")
 
     response = await staff_client.get("/admin/exports/catalogue?language=zh")
 

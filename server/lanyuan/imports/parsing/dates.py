@@ -21,7 +21,10 @@ DATE_FORMATS = (
 )
 # `%b/%y` is `Mar-27`, which Excel writes to a CSV file after `2027-03` was typed.
 MONTH_FORMATS = ("%Y/%m", "%Y年%m月", "%Y年%m月份", "%m/%Y", "%b/%y", "%b/%Y", "%B/%Y")
-MONTH_SEPARATOR = re.compile(r"[,;、|\n]+|(?<=[\d月日份])\s+|(?<=月)(?=\d{4})")
+# A space separates two months, except after the lone day of `1 Oct 2027`.
+MONTH_SEPARATOR = re.compile(
+    r"[,;、|\n]+|(?<=[\d月日份])(?<!^1)(?<!^01)(?<![ ,;]1)\s+|(?<=月)(?=\d{4})"
+)
 SUPPORTED_YEARS = range(1970, 2200)
 
 
@@ -66,6 +69,8 @@ def _normalize_date_text(text: str) -> str:
 
 
 def _find_readings(text: str, formats: tuple[str, ...]) -> set[date]:
+    if re.fullmatch(r"\d{5}", text):
+        raise ValueError("this is a spreadsheet's day number; format the cell as a date")
     compact = re.fullmatch(r"(\d{4})(\d\d)(\d\d)?", text)
     parts = filter(None, compact.groups()) if compact else re.split(r"[-./, ]+", text)
     slashed_text = "/".join(parts)

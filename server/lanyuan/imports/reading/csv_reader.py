@@ -24,7 +24,7 @@ DELIMITERS = (",", ";", "\t")
 MAX_LINE_LENGTH = 100_000
 READ_SIZE = 1024 * 1024
 CHINESE_TEXT_OR_BOM = re.compile("[\u4e00-\u9fff\ufeff]")
-UNDECODABLE_TEXT = re.compile("[\x00\udc80-\udcff]")
+UNDECODABLE_TEXT = re.compile("[\udc80-\udcff]")
 
 
 class Encoding(StrEnum):
@@ -75,6 +75,8 @@ def _read_lines(text_file: TextIO) -> Iterator[str]:
                 f"line {line_number} is not {text_file.encoding} text; set the option encoding to "
                 "utf-8 or, for CSV from Chinese Excel or WPS, gb18030, or save the file as XLSX"
             )
+        if "\x00" in line:
+            raise InvalidFileError(f"line {line_number} has a NUL character, so it is not CSV text")
         if len(line) > MAX_LINE_LENGTH:
             raise InvalidFileError(f"line {line_number} exceeds {MAX_LINE_LENGTH:,} characters")
         yield line.removeprefix("\ufeff")

@@ -13,6 +13,7 @@ from lanyuan.imports.issues import (
     ImportIssue,
     InvalidFileError,
     IssueLimitError,
+    quote_cell,
 )
 from lanyuan.imports.reading.columns import Column, Table
 
@@ -24,7 +25,6 @@ SPREADSHEET_ERRORS = frozenset(
 # `="0123"` is the usual way to keep digits as text in a CSV file.
 TEXT_FORMULA = re.compile(r'="([^"]*)"')
 ZERO_WIDTH_CHARACTERS = "\u200b\u2060\ufeff\u202c\u202d"
-MAX_QUOTED_LENGTH = 40
 VALUE_REQUIRED = "a value is required"
 
 
@@ -108,7 +108,7 @@ class RowSource:
                 values[column.field] = _parse_cell(cells[index], column)
             except ValueError as error:
                 is_quoted = cells[index] and not column.is_secret
-                quotation = f'"{cells[index][:MAX_QUOTED_LENGTH]}": ' if is_quoted else ""
+                quotation = f"{quote_cell(cells[index])}: " if is_quoted else ""
                 self.add_issue(row_number, column.field, f"{quotation}{error}")
         return Row(row_number, values) if len(values) == len(header.columns_by_index) else None
 

@@ -10,6 +10,7 @@ from lanyuan.core.csv_export import CsvCell
 from lanyuan.core.fields import MAX_UNIT_PRICE_FEN
 from lanyuan.growers.bindings import upsert_bindings
 from lanyuan.growers.schemas import BindingTerms, BindingWrite
+from lanyuan.imports.issues import quote_cell
 from lanyuan.imports.parsing.dates import parse_months
 from lanyuan.imports.parsing.numbers import parse_fen, parse_integer
 from lanyuan.imports.reading.columns import Column
@@ -98,7 +99,9 @@ async def _resolve_keys(
         account, size, stage = (row.values[field] for field in ("account", "size", "stage"))
         user_id = user_ids.get(normalize_account(account))
         if user_id is None:
-            rows.add_issue(row.number, "account", f'no grower has the account "{account[:100]}"')
+            rows.add_issue(
+                row.number, "account", f"no grower has the account {quote_cell(account)}"
+            )
         variety_id = find_variety_id(varieties, row, rows)
         spec_id = spec_ids.get((variety_id, size, stage))
         if variety_id is not None and spec_id is None:

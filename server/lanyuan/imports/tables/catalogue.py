@@ -1,4 +1,4 @@
-"""One row per spec. A series without varieties, or a variety without specs, has a shorter row."""
+"""One row per spec. A variety without specs has one row whose spec cells are empty."""
 
 from dataclasses import replace
 from enum import IntEnum
@@ -18,7 +18,7 @@ from lanyuan.catalogue.schemas import (
 from lanyuan.core.csv_export import CsvCell
 from lanyuan.imports.parsing.options import format_boolean, parse_boolean
 from lanyuan.imports.reading.columns import Column
-from lanyuan.imports.reading.rows import VALUE_REQUIRED, Row, RowSource
+from lanyuan.imports.reading.rows import Row, RowSource
 from lanyuan.imports.tables.references import SIZE_COLUMN, STAGE_COLUMN, VARIETY_COLUMN, NameIndex
 from lanyuan.imports.tables.repeats import RepeatTracker
 from lanyuan.imports.tables.table_format import (
@@ -30,9 +30,10 @@ from lanyuan.imports.tables.table_format import (
 
 COLUMNS = (
     Column("series", "series", "系列", aliases=("series name", "系列名称"), is_value_required=True),
+    VARIETY_COLUMN,
     *(
         replace(column, is_header_required=True, is_value_required=False)
-        for column in (VARIETY_COLUMN, SIZE_COLUMN, STAGE_COLUMN)
+        for column in (SIZE_COLUMN, STAGE_COLUMN)
     ),
     Column("unit", "unit", "单位"),
     Column("colour", "colour", "花色", aliases=("color", "颜色")),
@@ -42,12 +43,13 @@ COLUMNS = (
 )
 VARIETY_FIELDS = ("colour", "patented", "description", "cultivation_notes")
 SPEC_FIELDS = ("size", "stage", "unit")
-_SELECT_EXPORT = (
+_SELECT_CATALOGUE = (
     select(Series, Variety, Spec)
     .outerjoin_from(Series, Variety)
     .outerjoin(Spec)
     .order_by(Series.sort, Series.id, Variety.id, Spec.id)
 )
+_SELECT_EXPORT = _SELECT_CATALOGUE.where(Variety.id.is_not(None))
 
 
 class Change(IntEnum):
@@ -76,8 +78,12 @@ class CatalogueImport:
         self.spec_repeats = RepeatTracker(rows, "spec")
 
     async def apply_row(self, row: Row) -> Change:
+        if not row.select_values(*VARIETY_FIELDS, *SPEC_FIELDS):
+            # Such a row is usually a total or a signature below the table.
+            self.rows.add_issue(row.number, "size", "a row needs a spec or a variety's details")
+            return Change.NONE
         series_id, series_change = await self._apply_series(row)
-        if series_id is None or not row.select_values("variety", *VARIETY_FIELDS, *SPEC_FIELDS):
+        if series_id is None:
             return series_change
         variety_id, variety_change = await self._apply_variety(row, series_id)
         if variety_id is None or not row.select_values(*SPEC_FIELDS):
@@ -96,9 +102,6 @@ class CatalogueImport:
 
     async def _apply_variety(self, row: Row, series_id: int) -> tuple[int | None, Change]:
         name = row.values["variety"]
-        if name is None:
-            self.rows.add_issue(row.number, "variety", VALUE_REQUIRED)
-            return None, Change.NONE
         details = row.select_values(*VARIETY_FIELDS)
         values = {"series_id": series_id, **details}
         variety_id, change = self.variety_index.find_id(name), Change.NONE
@@ -139,15 +142,15 @@ class CatalogueImport:
 
 
 async def import_catalogue(rows: RowSource, context: ImportContext) -> ChangeCounts:
-    catalogue = CatalogueImport(rows, context, list(await context.session.execute(_SELECT_EXPORT)))
+    catalogue = CatalogueImport(
+        rows, context, list(await context.session.execute(_SELECT_CATALOGUE))
+    )
     changes = [await catalogue.apply_row(row) for row in rows]
     return ChangeCounts(changes.count(Change.CREATED), changes.count(Change.UPDATED))
 
 
 def format_catalogue_record(record: Any) -> list[CsvCell]:
     series, variety, spec = record
-    if variety is None:
-        return [series.name, *[None] * (len(COLUMNS) - 1)]
     return [
         series.name,
         variety.name,

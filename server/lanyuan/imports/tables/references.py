@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.catalogue.models import Variety
 from lanyuan.core.fields import normalize_text
+from lanyuan.imports.issues import quote_cell
 from lanyuan.imports.parsing.numbers import parse_digit_text
 from lanyuan.imports.parsing.options import parse_size, parse_stage
 from lanyuan.imports.reading.columns import Column
@@ -51,7 +52,7 @@ def find_variety_id(varieties: NameIndex, row: Row, rows: RowSource) -> int | No
     """Return the id of the row's variety, or record an issue."""
     variety_id = varieties.find_id(row.values["variety"])
     if variety_id is None:
-        message = f'the catalogue has no variety "{row.values["variety"][:100]}"'
+        message = f"the catalogue has no variety {quote_cell(row.values['variety'])}"
         rows.add_issue(row.number, "variety", message)
     return variety_id
 
