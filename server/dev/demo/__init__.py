@@ -5,12 +5,11 @@ from sqlalchemy import select
 from dev.demo.accounts import load_accounts
 from dev.demo.catalogue import load_catalogue
 from dev.demo.history import load_history
-from dev.demo.notifications import load_notifications
 from dev.demo.public_content import load_public_content
 from lanyuan.core.context import AppContext
 from lanyuan.users.models import User
 
-LOADERS = (load_catalogue, load_accounts, load_public_content, load_history, load_notifications)
+LOADERS = (load_catalogue, load_accounts, load_public_content, load_history)
 
 
 async def load_demo_data(context: AppContext) -> None:

@@ -1,7 +1,0 @@
-from sqlalchemy.ext.asyncio import AsyncSession
-
-from lanyuan.core.context import AppContext
-
-
-async def load_notifications(session: AsyncSession, context: AppContext) -> None:
-    pass
