@@ -1,0 +1,77 @@
+import { makeStyles } from '@rneui/themed';
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
+import { PhoneField } from '../../components/forms/ControlledTextField';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import type { PhoneProof } from '../../services/api/generated';
+import { spacing } from '../../theme';
+import { SmsCodeField } from './SmsCodeField';
+import { useCodeRequest } from './useCodeRequest';
+
+/** The `phone` and `code` fields of the surrounding form, and the button that sends the code. */
+export function PhoneProofFields(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const isOffline = useIsOffline();
+  const form = useFormContext<PhoneProof>();
+  const { requestCode, isRequesting, outcome, resendSeconds } = useCodeRequest(
+    useWatch({ control: form.control, name: 'phone' }),
+  );
+
+  const sendCode = async (): Promise<void> => {
+    const isPhoneValid = await form.trigger('phone', { shouldFocus: true });
+    if (isPhoneValid && (await requestCode())) {
+      form.resetField('code');
+      form.setFocus('code');
+    }
+  };
+
+  const idleTitle = t(
+    outcome?.isSent ? 'recovery.code.resend' : 'recovery.code.send',
+  );
+  const sendButton = (
+    <Button
+      variant="secondary"
+      title={
+        resendSeconds > 0
+          ? t('recovery.code.resendIn', { seconds: resendSeconds })
+          : idleTitle
+      }
+      onPress={sendCode}
+      loading={isRequesting}
+      disabled={isOffline || resendSeconds > 0}
+      style={styles.sendButton}
+      testID="recovery-send-code"
+    />
+  );
+
+  return (
+    <>
+      <PhoneField
+        control={form.control}
+        name="phone"
+        label={t('recovery.phone')}
+        testID="recovery-phone"
+      />
+      <SmsCodeField action={sendButton} />
+      {outcome && (
+        <AppText
+          variant="caption"
+          color={outcome.isSent ? 'success' : 'warning'}
+          role="alert"
+          aria-live="polite"
+          testID="recovery-code-status"
+        >
+          {outcome.message}
+        </AppText>
+      )}
+    </>
+  );
+}
+
+const useStyles = makeStyles({
+  sendButton: { minWidth: 124, paddingHorizontal: spacing.sm },
+});
