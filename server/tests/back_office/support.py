@@ -67,7 +67,7 @@ class BackOffice:
         return account["balanceFen"], account["escrowFen"]
 
     async def list_entries(self):
-        return (await self.get("/ledger", userId=self.grower.id))["items"]
+        return (await self.get("/ledger", userId=self.grower.id, limit=100))["items"]
 
     async def create_accepted_request(self):
         return await self.factory.create_request(
