@@ -1,5 +1,3 @@
-const preset = require('@react-native/jest-preset');
-
 // Packages that React Native's export conditions resolve to ES modules or Flow.
 const TRANSFORMED_PACKAGES = [
   'react-native[^/]*',
@@ -20,7 +18,7 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/(server|.cache|build)/'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
-  transform: { '\\.mjs$': 'babel-jest', ...preset.transform },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],

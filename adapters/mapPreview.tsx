@@ -10,14 +10,15 @@ import {
 import { useEffect, useEffectEvent, useState, type ComponentType } from 'react';
 import { StyleSheet } from 'react-native';
 import type { MapPreviewProps } from '../services/device/map';
+import { lightPalette } from '../theme';
 
 const ZOOM_LEVEL = 14;
 const LABEL_LOCALE = { locale: 'current' };
 const MARKER_STYLE = {
   circleRadius: 9,
-  circleColor: '#6B2456',
+  circleColor: lightPalette.primary,
   circleStrokeWidth: 3,
-  circleStrokeColor: '#FFFFFF',
+  circleStrokeColor: lightPalette.onPrimary,
 };
 
 /**

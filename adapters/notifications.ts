@@ -6,6 +6,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { NotificationPresenter } from '../services/device/notifications';
+import { lightPalette } from '../theme';
 
 type PressListener = (data: Record<string, string>) => void;
 
@@ -56,7 +57,7 @@ export function createNotificationPresenter(): NotificationPresenter {
         android: {
           channelId: CHANNEL_ID,
           smallIcon: 'ic_notification',
-          color: '#6B2456',
+          color: lightPalette.primary,
           pressAction: { id: 'default' },
         },
         ios: { sound: 'default' },

@@ -59,5 +59,5 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
   },
-  server: { port: 5173, strictPort: true },
+  server: { host: '127.0.0.1', port: 5173, strictPort: true },
 }));

@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isApiError } from '../services/api/errors';
+import type { FieldCode } from '../services/api/generated';
 
 /** Returns a function that words any failed call in the user's language. */
 export function useErrorText(): (error: unknown) => string {
@@ -14,4 +15,14 @@ export function useErrorText(): (error: unknown) => string {
     },
     [t],
   );
+}
+
+/** Returns a function that words the error code of one field of a 422 response. */
+export function useFieldErrorText(): (
+  code: FieldCode | undefined,
+) => string | undefined {
+  const { t } = useTranslation();
+  return code =>
+    code &&
+    t(`errors.fields.${code}`, { defaultValue: t('errors.fields.invalid') });
 }

@@ -15,6 +15,7 @@ export const PROTECTED_ROUTES: Record<string, { permission?: Permission }> = {
   Account: { permission: 'account' },
   Ledger: { permission: 'ledger' },
   Labels: { permission: 'labels' },
+  Printers: { permission: 'labels' },
   PrintHistory: { permission: 'labels' },
   Notifications: {},
   ChangePassword: {},

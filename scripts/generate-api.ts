@@ -28,6 +28,7 @@ async function generateFiles(): Promise<Record<string, string>> {
     prettierConfigFile: '.prettierrc.js',
     encodePathParams: true,
     useUnknown: true,
+    mergeReadWriteOnly: true,
     filterEndpoints: (_name, { path }) => !NON_APP_PATH.test(path),
     endpointOverrides: [
       // Verifying counts a query and a statement is a download: neither may be cached or refetched.
@@ -56,4 +57,4 @@ async function main(): Promise<void> {
   }
 }
 
-void main();
+main();

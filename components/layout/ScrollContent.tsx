@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { ScrollView, type ScrollViewProps } from 'react-native';
 import { layout } from '../../styles/layout';
 
@@ -6,7 +6,7 @@ import { layout } from '../../styles/layout';
 export function ScrollContent({
   contentContainerStyle,
   ...scrollProps
-}: ScrollViewProps): ReactElement {
+}: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
       tabIndex={0}

@@ -6,7 +6,7 @@ export interface PrintedLabel {
   copies: number;
   /** Null for CPCL, whose printers sense the gap. */
   gapMm: number | null;
-  /** The argument of DENSITY or TONE, or null when the job has neither. */
+  /** The argument of DENSITY or CONTRAST, or null when the job has neither. */
   darkness: number | null;
 }
 
@@ -62,7 +62,7 @@ export class CommandParser {
     cpcl: [
       [/^! 0 200 200 (\d+) (\d+)$/, (...args) => this.startSession(...args)],
       [/^PAGE-WIDTH (\d+)$/, width => this.update({ width })],
-      [/^TONE (-?\d+)$/, darkness => this.update({ darkness })],
+      [/^CONTRAST ([0-3])$/, darkness => this.update({ darkness })],
       [/^FORM$/, () => {}],
       [/^ABORT$/, () => (this.job = {})],
       [/^PRINT$/, () => this.print(this.job.copies)],

@@ -35,8 +35,8 @@ export function createStandIns({
 /** The members that differ between the browser and Node. */
 type HostMembers = Pick<
   Device,
-  'apiUrl' | 'getLanguageTags' | 'createUuid' | 'ArticleView'
-> & { loadLabelFont(): Promise<ArrayBuffer> };
+  'apiUrl' | 'getLanguageTags' | 'createUuid' | 'loadLabelFont' | 'ArticleView'
+>;
 
 export function createStandInDevice(
   { network, camera, map, ...services }: StandIns,

@@ -159,3 +159,21 @@ export function updateSettings(
     settings: { ...settings, qrMm: clamp(settings.qrMm, paper.qrMmRange) },
   };
 }
+
+/** A bordered label in the default layout, which shows offset, darkness and Chinese text. */
+export function createTestLabel(
+  settings: LabelSettings,
+  date: string,
+): LabelDraft {
+  const { paper, gapMm } = settings;
+  return {
+    ...updateSettings(createDraft(date), { paper, gapMm, border: true }),
+    fields: {
+      productionNo: 'LANYUAN TEST',
+      date,
+      stage: '兰源测试页',
+      employeeNo: 'ABC 0123',
+      medium: '蝴蝶兰',
+    },
+  };
+}

@@ -1,4 +1,4 @@
-import { isExists } from 'date-fns';
+import { isExists } from 'date-fns/isExists';
 import type { LabelFont } from './font';
 
 export const LABEL_FIELD_NAMES = [

@@ -1,11 +1,12 @@
+import { findQuantityError, type QuantityRule } from '../quantity';
 import { rasterizeLabel, type Bitmap } from './bitmap';
-import { DOTS_PER_MM, type Range } from './draft';
+import { DOTS_PER_MM } from './draft';
 import type { LabelFont } from './font';
 import { layoutLabel, type LabelContent } from './layout';
 import type { PrinterLanguage, PrinterSettings } from './printerSettings';
 import { PROTOCOLS } from './protocols';
 
-export const COPIES_RANGE: Range = { min: 1, max: 99 };
+export const COPIES_RULE: QuantityRule = { min: 1, max: 99, multiple: 1 };
 
 export interface PrintJob {
   language: PrinterLanguage;
@@ -20,22 +21,6 @@ export interface InterruptedJob {
   language: PrinterLanguage;
   /** An upper bound of the number of bytes that the printer still expects. */
   missingByteCount: number;
-}
-
-function isValidCopies(copies: number): boolean {
-  return (
-    Number.isInteger(copies) &&
-    copies >= COPIES_RANGE.min &&
-    copies <= COPIES_RANGE.max
-  );
-}
-
-/** Returns null unless `input` is a whole number within `COPIES_RANGE`. */
-export function parseCopies(input: string): number | null {
-  const text = input.normalize('NFKC').trim();
-  return /^\d+$/.test(text) && isValidCopies(Number(text))
-    ? Number(text)
-    : null;
 }
 
 function encodeAscii(text: string): Uint8Array {
@@ -54,9 +39,9 @@ export function encodeJob(
   { language, isInverted, darkness }: PrinterSettings,
   { copies, gapMm }: { copies: number; gapMm: number },
 ): PrintJob {
-  if (!isValidCopies(copies)) {
+  if (findQuantityError(copies, COPIES_RULE) !== null) {
     throw new RangeError(
-      `copies must be an integer from ${COPIES_RANGE.min} to ${COPIES_RANGE.max}, received ${copies}`,
+      `copies must be an integer from ${COPIES_RULE.min} to ${COPIES_RULE.max}, received ${copies}`,
     );
   }
   const protocol = PROTOCOLS[language];

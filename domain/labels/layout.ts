@@ -9,6 +9,7 @@ import {
   type LabelElementName,
   type Point,
 } from './draft';
+import type { LabelFieldName } from './fields';
 import type { Contour, LabelFont } from './font';
 import { layoutText, MIN_TEXT_SIZE_DOTS, type TextBlock } from './text';
 
@@ -66,6 +67,11 @@ export function clampToPaper(position: Point, size: Size, paper: Size): Point {
       max: paper.height - MARGIN_DOTS - size.height,
     }),
   };
+}
+
+/** Returns the field whose text an element shows. */
+export function getElementField(name: LabelElementName): LabelFieldName {
+  return name === 'qr' ? 'productionNo' : name;
 }
 
 function translateContours(contours: Contour[], offset: Point): Contour[] {
@@ -146,7 +152,7 @@ export function layoutLabel(
   }
 
   const elements = LABEL_ELEMENT_NAMES.flatMap(name => {
-    const text = fields[name === 'qr' ? 'productionNo' : name];
+    const text = fields[getElementField(name)];
     if (text === '') {
       return [];
     }

@@ -27,7 +27,7 @@ interface PrinterProtocol {
 
 const CRLF = '\r\n';
 const TSPL_DENSITY = { light: 4, medium: 8, dark: 13 };
-const CPCL_TONE = { light: -50, medium: 0, dark: 100 };
+const CPCL_CONTRAST = { light: 0, medium: 1, dark: 3 };
 
 const tspl: PrinterProtocol = {
   blackBit: 0,
@@ -61,7 +61,9 @@ const cpcl: PrinterProtocol = {
     [
       `! 0 200 200 ${height} ${copies}`,
       `PAGE-WIDTH ${width}`,
-      ...(darkness === 'default' ? [] : [`TONE ${CPCL_TONE[darkness]}`]),
+      ...(darkness === 'default'
+        ? []
+        : [`CONTRAST ${CPCL_CONTRAST[darkness]}`]),
       `CG ${bytesPerRow} ${height} 0 0 `,
     ].join(CRLF),
   // FORM feeds to the next gap, which continuous paper does not have.

@@ -25,7 +25,6 @@ export const test = base.extend<Fixtures>({
     expect(uncaughtErrors).toEqual([]);
   },
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies from this pattern
   staff: async ({}, provide) => {
     await provide(await signInStaff(getDemoAccount('staff')));
   },

@@ -1,10 +1,13 @@
-import type { ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rmSync } from 'node:fs';
 import path from 'node:path';
 import type { FullConfig } from '@playwright/test';
-import { startPythonModule, waitForApi } from '../../scripts/support/devServer';
+import {
+  startPythonModule,
+  stopProcess,
+  waitForUrl,
+} from '../../scripts/support/processes';
 import { ROOT_DIRECTORY } from '../../scripts/support/paths';
 import { probePort } from '../../scripts/support/ports';
 import { getDemoAccount } from './accounts';
@@ -36,12 +39,6 @@ async function measureClockOffset(apiUrl: string) {
   return Date.parse(expiresAt) - TOKEN_LIFETIME_MS - Date.now();
 }
 
-async function stopProcess(child: ChildProcess) {
-  if (child.kill()) {
-    await once(child, 'exit');
-  }
-}
-
 /** Starts the API, the worker and a static preview build on free ports, with a database of their own. */
 export default async function setUpRun(config: FullConfig) {
   const startedAt = Date.now();
@@ -66,7 +63,7 @@ export default async function setUpRun(config: FullConfig) {
 
   try {
     const previewServer = await startPreview(buildDirectory);
-    await waitForApi(apiUrl, api);
+    await waitForUrl(`${apiUrl}/health/ping`, api);
     setRunEnvironment({
       apiUrl,
       previewUrl: new URL(previewServer.resolvedUrls!.local[0]!).origin,

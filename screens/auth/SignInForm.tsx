@@ -31,11 +31,13 @@ import { useSignIn } from './useSignIn';
 interface SignInFormProps {
   /** The first screen of a tab has no back button. */
   isTabRoot: boolean;
+  initialAccount?: string;
   onSignedIn?(): void;
 }
 
 export function SignInForm({
   isTabRoot,
+  initialAccount = '',
   onSignedIn,
 }: SignInFormProps): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +46,7 @@ export function SignInForm({
   const getErrorText = useErrorText();
   const wasExpired = useAppSelector(selectWasExpired);
   const form = useForm<Credentials>({
-    defaultValues: { account: '', password: '' },
+    defaultValues: { account: initialAccount, password: '' },
   });
   const handleSubmitError = useSubmitErrorHandler(form);
   const { signIn, error, lockSeconds } = useSignIn(

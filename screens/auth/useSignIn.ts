@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 import { useCountdown } from '../../hooks/useCountdown';
 import { useSignInMutation } from '../../services/api/endpoints/auth';
 import { toApiError, type ApiError } from '../../services/api/errors';
@@ -27,6 +28,9 @@ export function useSignIn(account: string): SignIn {
   const [lastFailure, setLastFailure] = useState<SignInFailure>();
   const failure = lastFailure?.account === account ? lastFailure : undefined;
   const lockSeconds = useCountdown(failure?.lockDeadlineMs);
+
+  // A password reset on another screen lifts the lock.
+  useFocusEffect(useCallback(() => () => setLastFailure(undefined), []));
 
   const signIn = async (credentials: Credentials): Promise<ApiError | null> => {
     setLastFailure(undefined);

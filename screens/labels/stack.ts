@@ -1,7 +1,9 @@
 import { LabelsScreen } from './LabelsScreen';
+import { PrintersScreen } from './PrintersScreen';
 import { PrintHistoryScreen } from './PrintHistoryScreen';
 
 export const labelsScreens = {
   Labels: LabelsScreen,
+  Printers: PrintersScreen,
   PrintHistory: PrintHistoryScreen,
 };

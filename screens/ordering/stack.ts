@@ -1,7 +1,7 @@
-import { CartScreen } from './CartScreen';
-import { RequestScreen } from './RequestScreen';
-import { RequestsScreen } from './RequestsScreen';
-import { ShopScreen } from './ShopScreen';
+import { CartScreen } from './cart/CartScreen';
+import { RequestScreen } from './requests/RequestScreen';
+import { RequestsScreen } from './requests/RequestsScreen';
+import { ShopScreen } from './shop/ShopScreen';
 
 /** Shown with the tab bar. */
 export const orderingTabScreens = {

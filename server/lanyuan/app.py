@@ -4,6 +4,7 @@ from typing import Any
 
 from fastapi import FastAPI
 
+from lanyuan.auth.middleware import StaffTokenMiddleware
 from lanyuan.core.context import AppContext
 from lanyuan.core.error_handlers import add_error_handlers
 from lanyuan.core.error_responses import add_implied_errors, declare_errors
@@ -51,6 +52,7 @@ def create_app(context: AppContext) -> FastAPI:
     app.state.context = context
     app.state.response_cache = ResponseCache()
     add_error_handlers(app)
+    app.add_middleware(StaffTokenMiddleware, context=context)
     app.add_middleware(BodyLimitMiddleware, max_body_size=MAX_JSON_BYTES)
     app.add_middleware(RequestMiddleware)
     return app

@@ -78,7 +78,7 @@ def clock():
 def settings(database_url, tmp_path):
     return Settings(
         database_url=database_url,
-        secret_key="test-secret-key-of-at-least-32-bytes",
+        secret_key="0123456789abcdef" * 4,
         redis_url=os.environ.get("REDIS_URL") or "redis://127.0.0.1:6379/0",
         public_base_url="https://lanyuan.test",
         uploads_directory=tmp_path / "uploads",

@@ -6,6 +6,7 @@ import type { NetworkMonitor } from './network';
 import type { NotificationPresenter } from './notifications';
 import type { PermissionService } from './permissions';
 import type { PhotoLibrary } from './photoLibrary';
+import type { PrinterTransport } from './printer';
 import type { PushService } from './push';
 import type { ScannerProps } from './scanner';
 import type { SharingService } from './sharing';
@@ -29,6 +30,9 @@ export interface Device {
   sharing: SharingService;
   notifications: NotificationPresenter;
   push: PushService;
+  printer: PrinterTransport;
+  /** Reads the TrueType file that labels are drawn with. */
+  loadLabelFont(): Promise<ArrayBuffer>;
   Scanner: ComponentType<ScannerProps>;
   /** Null when the build has no map token. */
   MapPreview: ComponentType<MapPreviewProps> | null;

@@ -77,7 +77,6 @@ export async function runJob(
       }),
   });
   if (signal.aborted) {
-    onProgress({ phase: 'cancelling' });
     await recover({ language, missingByteCount: body.length - sentByteCount });
     return { result: 'cancelled' };
   }

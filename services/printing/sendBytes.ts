@@ -2,7 +2,7 @@ import type { PrinterConnection } from '../device/printer';
 
 const ATT_HEADER_SIZE = 3;
 const MAX_ATTRIBUTE_SIZE = 512;
-/** Writes without response pause after this many bytes, a quarter of the smallest known printer buffer. */
+/** Writes without response pause after this many bytes, a quarter of a 512-byte printer buffer. */
 const BURST_SIZE = 128;
 /** Below the 11.5 bytes/ms of the 115,200-baud serial line behind a printer's Bluetooth module. */
 const PACED_BYTES_PER_MS = 8;
@@ -33,7 +33,9 @@ export async function sendBytes(
     await connection.write(chunk);
     sentByteCount += chunk.length;
     burstByteCount += chunk.length;
-    onProgress?.(sentByteCount);
+    if (!signal?.aborted) {
+      onProgress?.(sentByteCount);
+    }
     if (!connection.acknowledgesWrites && burstByteCount >= BURST_SIZE) {
       await delay(Math.ceil(burstByteCount / PACED_BYTES_PER_MS));
       burstByteCount = 0;

@@ -1,1 +1,25 @@
-export const addresses = {};
+export const addresses = {
+  title: 'Addresses',
+  add: 'Add address',
+  edit: 'Edit address',
+  delete: 'Delete address',
+  choose: 'Choose an address',
+  default: 'Default',
+  loadFailed: 'Addresses could not be loaded',
+  emptyTitle: 'No addresses yet',
+  emptyMessage: 'Add the greenhouse where your seedlings should arrive.',
+  contact: 'Contact',
+  contactRequired: 'Enter who receives the delivery.',
+  phone: 'Mobile number',
+  region: 'Region',
+  detail: 'Street address',
+  detailPlaceholder: 'Town, road, greenhouse and gate',
+  detailRequired: 'Enter the street address.',
+  makeDefault: 'Default address',
+  defaultHint: 'Chosen first in the cart',
+  saved: 'Address saved',
+  deleted: 'Address deleted',
+  deleteTitle: 'Delete this address?',
+  deleteMessage:
+    '{{address}}\nRequests that you have already submitted keep it.',
+};

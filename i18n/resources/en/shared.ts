@@ -37,6 +37,12 @@ export const shared = {
   },
   spec: {
     size: '{{size}}″',
+    units: {
+      plant_one: 'plant',
+      plant_other: 'plants',
+      flask_one: 'flask',
+      flask_other: 'flasks',
+    },
     stages: { flask: 'Flask', seedling: 'Seedling', mature: 'Mature' },
   },
   offline: {

@@ -39,6 +39,7 @@ export const shared: ChineseResource<typeof english> = {
   },
   spec: {
     size: '{{size}}寸',
+    units: { plant_other: '株', flask_other: '瓶' },
     stages: { flask: '瓶苗', seedling: '中苗', mature: '成苗' },
   },
   offline: {

@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import TypeVar
 
 from sqlalchemy import Select, select
@@ -9,11 +9,22 @@ from lanyuan.auth.schemas import Credentials, SessionRead, StaffSessionRead
 from lanyuan.auth.sessions import check_app_access, start_session
 from lanyuan.core.context import AppContext
 from lanyuan.core.error_codes import ErrorCode
-from lanyuan.core.errors import UnauthorizedError
+from lanyuan.core.errors import RateLimitedError, UnauthorizedError
+from lanyuan.core.passwords import MAX_PENDING_CHECKS
 from lanyuan.users.models import StaffAccount, User
 from lanyuan.users.schemas import StaffRead, UserRead
 
 OwnerT = TypeVar("OwnerT", bound=User | StaffAccount)
+
+
+def _check_hashing_capacity(context: AppContext) -> None:
+    if context.passwords.is_saturated:
+        now = context.clock.now()
+        raise RateLimitedError(
+            f"{MAX_PENDING_CHECKS} sign-ins are already in progress.",
+            retry_at=now + timedelta(seconds=5),
+            now=now,
+        )
 
 
 async def _sign_in(
@@ -27,6 +38,7 @@ async def _sign_in(
         )
         owner = await session.scalar(read_owner)
     password_hash = owner.password_hash if owner else None
+    _check_hashing_capacity(context)
     is_correct = await context.passwords.verify_password(credentials.password, password_hash)
 
     now = context.clock.now()

@@ -1,19 +1,40 @@
+import select
 from typing import Any
 
 from pydantic_core import from_json, to_json
-from sqlalchemy import URL, make_url
+from sqlalchemy import URL, event, make_url
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
 
 CONNECT_TIMEOUT_SECONDS = 2
 POOL_TIMEOUT_SECONDS = 10
+CONNECTION_OPTIONS = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    # Together these detect a database host that has vanished without closing its connections.
+    "keepalives_idle": 2,
+    "keepalives_interval": 1,
+    "tcp_user_timeout": 5000,
+    "options": "-c timezone=UTC -c jit=off",
+}
 
 
 def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
+def _reject_closed_connection(connection: Any, _record: object, _proxy: object) -> None:
+    """Make the pool replace a connection that the server closed, as it does on a restart.
+
+    An idle connection is readable only then, so this replaces `pool_pre_ping` and its round trip.
+    """
+    poller = select.poll()
+    poller.register(connection.driver_connection.fileno(), select.POLLIN)
+    if poller.poll(0):
+        raise DisconnectionError
+
+
 def _create_engine(database_url: str, pool_size: int, **options: Any) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         parse_database_url(database_url),
         pool_size=pool_size,
         max_overflow=0,
@@ -21,9 +42,11 @@ def _create_engine(database_url: str, pool_size: int, **options: Any) -> AsyncEn
         hide_parameters=True,
         json_serializer=to_json,
         json_deserializer=from_json,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+        connect_args=CONNECTION_OPTIONS,
         **options,
     )
+    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    return engine
 
 
 class Database:

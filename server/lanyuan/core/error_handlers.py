@@ -79,10 +79,11 @@ async def _handle_http_error(_request: Request, error: HTTPException) -> Respons
         body = ErrorBody(code=code, message=error.detail)
         return build_error_response(error.status_code, body, error.headers)
     # The framework raises 400 for a body that it cannot decode.
+    message = "The request body cannot be parsed."
+    if isinstance(error.__cause__, RecursionError):
+        message = "The request body exceeds the nesting limit of the JSON parser."
     body = ErrorBody(
-        code=ErrorCode.VALIDATION_FAILED,
-        message="The request body cannot be parsed.",
-        fields={"body": FieldCode.INVALID},
+        code=ErrorCode.VALIDATION_FAILED, message=message, fields={"body": FieldCode.INVALID}
     )
     return build_error_response(422, body)
 

@@ -1,5 +1,8 @@
+from typing import Any, Self
+
 from pydantic import BaseModel, ConfigDict
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Row
 
 
 class Schema(BaseModel):
@@ -13,3 +16,8 @@ class Schema(BaseModel):
         hide_input_in_errors=True,
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def model_validate(cls, obj: Any, **options: Any) -> Self:
+        # pydantic tries each camelCase alias first, and a missing attribute of a Row is slow.
+        return super().model_validate(obj._asdict() if isinstance(obj, Row) else obj, **options)

@@ -1,3 +1,18 @@
 import { generatedApi } from '../generated';
 
-export const addressesApi = generatedApi.enhanceEndpoints({ endpoints: {} });
+export const {
+  useCreateAddressMutation,
+  useDeleteAddressMutation,
+  useListAddressesQuery,
+  useUpdateAddressMutation,
+} = generatedApi.enhanceEndpoints({
+  endpoints: {
+    listAddresses: {
+      providesTags: ['Addresses'],
+      extraOptions: { persist: 'private' },
+    },
+    createAddress: { invalidatesTags: ['Addresses'] },
+    updateAddress: { invalidatesTags: ['Addresses'] },
+    deleteAddress: { invalidatesTags: ['Addresses'] },
+  },
+});

@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Stepper } from '../../../components/forms/Stepper';
+import { FooterHint } from '../../../components/layout/FooterHint';
+import { COPIES_RULE } from '../../../domain/labels/job';
+import { findQuantityError } from '../../../domain/quantity';
+import { layout } from '../../../styles/layout';
+import { PrintProgress } from './PrintProgress';
+import { useIsPrinting } from './usePrinterSession';
+
+interface PrintBarProps {
+  initialCopies?: number;
+  onPrint(copies: number): void;
+  /** The button's testID; the stepper adds `-copies`. */
+  testID?: string;
+}
+
+/** The copies stepper and the Print button, or the progress of the running job. */
+export function PrintBar({
+  initialCopies = 1,
+  onPrint,
+  testID = 'print',
+}: PrintBarProps): ReactElement {
+  const { t } = useTranslation();
+  const [copies, setCopies] = useState<number | null>(initialCopies);
+  if (useIsPrinting()) {
+    return <PrintProgress />;
+  }
+  const isValid =
+    copies !== null && findQuantityError(copies, COPIES_RULE) === null;
+  return (
+    <>
+      {!isValid && (
+        <FooterHint text={t('labels.print.copiesError', { ...COPIES_RULE })} />
+      )}
+      <View style={layout.buttonRow}>
+        <Stepper
+          label={t('labels.print.copies')}
+          value={copies}
+          onChange={setCopies}
+          rule={COPIES_RULE}
+          testID={`${testID}-copies`}
+        />
+        <Button
+          grow
+          title={
+            isValid
+              ? t('labels.print.action', { count: copies })
+              : t('labels.print.shortAction')
+          }
+          icon="print-outline"
+          disabled={!isValid}
+          onPress={() => isValid && onPrint(copies)}
+          testID={testID}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+/** Calls `effect` each time the app returns to the foreground. */
+export function useForegroundEffect(effect: () => void): void {
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', status => {
+      if (status === 'active') {
+        effect();
+      }
+    });
+    return () => subscription.remove();
+  }, [effect]);
+}

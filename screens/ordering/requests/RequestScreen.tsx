@@ -1,0 +1,126 @@
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Amount } from '../../../components/Amount';
+import { AppText } from '../../../components/AppText';
+import { Card, RowCard } from '../../../components/Card';
+import { BackHeader } from '../../../components/layout/headers';
+import { Screen } from '../../../components/layout/Screen';
+import { LineItemRow } from '../../../components/LineItemRow';
+import { MenuRow } from '../../../components/MenuRow';
+import { SectionTitle } from '../../../components/SectionTitle';
+import { QueryContent } from '../../../components/states/QueryContent';
+import { SkeletonCards } from '../../../components/states/skeletons';
+import { useFormatters } from '../../../hooks/useFormatters';
+import type { RequestRead } from '../../../services/api/generated';
+import { useAppSelector } from '../../../store/hooks';
+import { selectHasPermission } from '../../../store/session';
+import { layout } from '../../../styles/layout';
+import { AddressSummary } from '../../addresses/AddressSummary';
+import { RequestActions } from './RequestActions';
+import { RequestStatusChip } from './RequestStatusChip';
+import { RequestTimeline } from './RequestTimeline';
+import { useRequestQuery } from './useRequestQuery';
+
+export function RequestScreen({
+  route,
+}: StaticScreenProps<{ requestId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const query = useRequestQuery(route.params.requestId);
+  const loadedRequest = query.currentData;
+  return (
+    <Screen
+      header={
+        <BackHeader
+          title={t('ordering.request.title', {
+            number: loadedRequest?.number ?? '',
+          })}
+        />
+      }
+      footer={loadedRequest && <RequestActions request={loadedRequest} />}
+      savedAt={query.fulfilledTimeStamp}
+      testID="request-screen"
+    >
+      <QueryContent
+        query={query}
+        skeleton={
+          <>
+            <SkeletonCards count={1} lineCount={2} />
+            <SkeletonCards count={1} lineCount={6} />
+            <SkeletonCards count={2} imageSize={48} />
+          </>
+        }
+      >
+        {request => <RequestDetails request={request} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+function RequestDetails({ request }: { request: RequestRead }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMonth, formatQuantities } = useFormatters();
+  const canViewOrders = useAppSelector(state =>
+    selectHasPermission(state, 'orders'),
+  );
+  const { orderId } = request;
+  return (
+    <>
+      <Card style={layout.tightStack}>
+        <View style={layout.spread}>
+          <AppText variant="caption" color="muted">
+            {t('ordering.total')}
+          </AppText>
+          <RequestStatusChip status={request.status} />
+        </View>
+        <Amount
+          fen={request.totalFen}
+          variant="display"
+          testID="request-total"
+        />
+        <AppText variant="caption" color="muted">
+          {t('ordering.requests.summary', {
+            quantity: formatQuantities(request.lines),
+            month: formatMonth(request.arrivalMonth),
+          })}
+        </AppText>
+      </Card>
+      {orderId && canViewOrders ? (
+        <RowCard>
+          <MenuRow
+            icon="cube-outline"
+            title={t('ordering.request.viewOrder')}
+            detail={request.orderNumber ?? undefined}
+            onPress={() =>
+              navigation.navigate('Order', { orderId }, { pop: true })
+            }
+            testID="request-order"
+          />
+        </RowCard>
+      ) : null}
+      <RequestTimeline request={request} />
+      <RowCard>
+        {request.lines.map(line => (
+          <LineItemRow key={line.specId} line={line} />
+        ))}
+      </RowCard>
+      <SectionTitle title={t('ordering.deliverTo')} />
+      <Card style={layout.row} testID="request-address">
+        <AddressSummary address={request.address} />
+      </Card>
+      {request.note ? (
+        <>
+          <SectionTitle title={t('ordering.request.note')} />
+          <Card>
+            <AppText selectable>{request.note}</AppText>
+          </Card>
+        </>
+      ) : null}
+    </>
+  );
+}
