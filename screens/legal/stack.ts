@@ -1,4 +1,3 @@
-import { PrivacyScreen } from './PrivacyScreen';
-import { TermsScreen } from './TermsScreen';
+import { PrivacyScreen, TermsScreen } from './LegalScreens';
 
 export const legalScreens = { Privacy: PrivacyScreen, Terms: TermsScreen };

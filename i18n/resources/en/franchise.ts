@@ -1,1 +1,75 @@
-export const franchise = {};
+export const franchise = {
+  contact: {
+    title: 'Contact us',
+    phone: 'Phone',
+    call: 'Call {{phone}}',
+    address: 'Address',
+    map: 'Map showing Lanyuan',
+    mapConsent: 'Show map',
+    copyAddress: 'Copy address',
+    addressCopied: 'Address copied',
+    navigate: 'Navigate',
+    navigateWith: 'Navigate with',
+    navigateFailed: 'The map app did not open. Copy the address instead.',
+    mapApps: {
+      amap: 'Amap',
+      baidu: 'Baidu Maps',
+      apple: 'Apple Maps',
+      system: 'Another map app',
+      browser: 'Map in the browser',
+    },
+    wechat: 'WeChat',
+    wechatQr: 'Lanyuan’s WeChat QR code',
+    wechatHint:
+      'Save the code, then open Scan in WeChat and choose it from your album.',
+    saveQr: 'Save QR',
+    qrSaved: 'Saved to your photos',
+    qrFailed: 'The QR code was not saved. Check your connection and try again.',
+    photosDenied: 'To save the QR code, allow access to Photos in Settings.',
+    emptyTitle: 'Contact details are on their way',
+    emptyMessage: 'Leave your number and a franchise manager will call you.',
+  },
+  join: {
+    title: 'Join Lanyuan',
+    introduction:
+      'Tell us about your greenhouse. A franchise manager will call you to talk through varieties, prices and delivery.',
+    name: 'Name',
+    phone: 'Mobile number',
+    region: 'Region',
+    scale: 'Planned scale',
+    scalePlaceholder: 'For example, 50,000 plants a year',
+    message: 'Message (optional)',
+    messagePlaceholder: 'Your greenhouse, experience or questions',
+    privacyNote: 'We use these details only to follow up your application.',
+    submit: 'Submit application',
+    errors: {
+      name: 'Enter your name.',
+      scale: 'Enter the scale that you plan.',
+      message: 'Use at most {{maximum}} characters.',
+    },
+    status: 'Status',
+    appliedOn: 'Applied',
+    statuses: {
+      submitted: 'Submitted',
+      contacted: 'Contacted',
+      approved: 'Approved',
+      rejected: 'Not approved',
+    },
+    headings: {
+      submitted: 'Application received',
+      contacted: 'We have been in touch',
+      approved: 'Welcome to Lanyuan',
+      rejected: 'Not this time',
+    },
+    explanations: {
+      submitted:
+        'A franchise manager will call you. Come back to this page to see the status.',
+      contacted: 'Your franchise manager is reviewing the application.',
+      approved:
+        'Your franchise manager will give you an account to sign in with.',
+      rejected:
+        'We cannot offer you a franchise at the moment. You are welcome to apply again.',
+    },
+    applyAgain: 'Make a new application',
+  },
+};

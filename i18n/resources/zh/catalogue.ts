@@ -1,4 +1,46 @@
 import type { catalogue as english } from '../en/catalogue';
 import type { ChineseResource } from '../schema';
 
-export const catalogue: ChineseResource<typeof english> = {};
+export const catalogue: ChineseResource<typeof english> = {
+  subtitle: '蝴蝶兰，从瓶苗到开花',
+  contact: '联系我们',
+  searchPlaceholder: '搜索品种或花色',
+  noMatchTitle: '没有找到“{{search}}”',
+  noMatchMessage: '试试品种名的一部分，或输入花色。',
+  emptyTitle: '品种即将上架',
+  emptyMessage: '请联系我们了解目前可供的品种。',
+  varietyCount_other: '{{count}} 个品种',
+  moreSeries: '更多系列',
+  patented: '专利品种',
+  joinTitle: '加盟兰源',
+  joinMessage: '申请成为加盟种植户',
+  contactMessage: '电话、地址和微信',
+  series: {
+    title: '系列',
+    emptyTitle: '这个系列还没有品种',
+    emptyMessage: '新品种发布后会显示在这里。',
+    browse: '看看其他系列',
+  },
+  variety: {
+    specs: '规格',
+    noSpecs: '规格尚未公布。',
+    perUnit: '按{{unit}}计',
+    cultivationNotes: '栽培要点',
+    verify: '验证正品',
+    order: '订货',
+    picture: '{{name}}，第 {{position}} 张，共 {{total}} 张',
+    openPicture: '全屏查看图片',
+    closeGallery: '关闭图片',
+    previousPicture: '上一张',
+    nextPicture: '下一张',
+  },
+  articles: {
+    title: '栽培文章',
+    articleTitle: '文章',
+    seeAll: '查看全部',
+    emptyTitle: '还没有文章',
+    emptyMessage: '苗圃的栽培经验会发布在这里。',
+    browse: '去看品种',
+    linkFailed: '手机上没有能打开此链接的应用。',
+  },
+};

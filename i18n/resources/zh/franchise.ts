@@ -1,4 +1,74 @@
 import type { franchise as english } from '../en/franchise';
 import type { ChineseResource } from '../schema';
 
-export const franchise: ChineseResource<typeof english> = {};
+export const franchise: ChineseResource<typeof english> = {
+  contact: {
+    title: '联系我们',
+    phone: '电话',
+    call: '拨打 {{phone}}',
+    address: '地址',
+    map: '兰源所在位置的地图',
+    mapConsent: '显示地图',
+    copyAddress: '复制地址',
+    addressCopied: '地址已复制',
+    navigate: '导航',
+    navigateWith: '选择地图',
+    navigateFailed: '未能打开地图应用，请复制地址后搜索。',
+    mapApps: {
+      amap: '高德地图',
+      baidu: '百度地图',
+      apple: '苹果地图',
+      system: '其他地图应用',
+      browser: '在浏览器中打开地图',
+    },
+    wechat: '微信',
+    wechatQr: '兰源微信二维码',
+    wechatHint: '保存后打开微信“扫一扫”，从相册选择这张图片。',
+    saveQr: '保存二维码',
+    qrSaved: '已保存到相册',
+    qrFailed: '二维码未能保存，请检查网络后重试。',
+    photosDenied: '请在设置中允许访问相册，才能保存二维码。',
+    emptyTitle: '联系方式即将公布',
+    emptyMessage: '留下手机号，加盟经理会与您联系。',
+  },
+  join: {
+    title: '申请加盟',
+    introduction:
+      '请简单介绍您的情况，加盟经理会来电沟通品种、价格和供苗安排。',
+    name: '姓名',
+    phone: '手机号',
+    region: '所在地区',
+    scale: '计划规模',
+    scalePlaceholder: '例如：每年 5 万株',
+    message: '留言（选填）',
+    messagePlaceholder: '温室条件、种植经验或想了解的问题',
+    privacyNote: '以上信息仅用于跟进您的加盟申请。',
+    submit: '提交申请',
+    errors: {
+      name: '请输入姓名。',
+      scale: '请输入计划规模。',
+      message: '最多 {{maximum}} 个字。',
+    },
+    status: '状态',
+    appliedOn: '申请时间',
+    statuses: {
+      submitted: '已提交',
+      contacted: '已联系',
+      approved: '已通过',
+      rejected: '未通过',
+    },
+    headings: {
+      submitted: '申请已收到',
+      contacted: '我们已与您联系',
+      approved: '欢迎加入兰源',
+      rejected: '本次申请未通过',
+    },
+    explanations: {
+      submitted: '加盟经理会来电与您联系，您可以随时回到本页查看进度。',
+      contacted: '加盟经理正在审核您的申请。',
+      approved: '加盟经理会为您开通登录账号。',
+      rejected: '我们暂时无法与您合作，欢迎日后再次申请。',
+    },
+    applyAgain: '重新申请',
+  },
+};
