@@ -71,7 +71,7 @@ export const notifications: ChineseResource<typeof english> = {
     },
     productionOrder: {
       planned: {
-        title: '生产已排期',
+        title: '生产单已排产',
         message: '已安排苗圃生产。',
       },
       growing: {

@@ -1,0 +1,41 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RecoverAccountScreen } from '../../screens/recovery/RecoverAccountScreen';
+import { createTestPhone } from '../support/phone';
+import { renderWithProviders } from '../support/render';
+import { createErrorResponse } from '../support/server';
+
+async function requestCode(response) {
+  const phone = createTestPhone();
+  phone.server.setRoute('POST /auth/reset-code', response);
+  await renderWithProviders(<RecoverAccountScreen />, { phone });
+  fireEvent.changeText(screen.getByTestId('recovery-phone'), '138 0000 0000');
+  fireEvent.press(screen.getByTestId('recovery-send-code'));
+  return screen.findByTestId('recovery-code-status');
+}
+
+function createRefusal(waitMs) {
+  const retryAt = new Date(Date.now() + waitMs).toISOString();
+  return createErrorResponse(429, 'rateLimited', { retryAt });
+}
+
+test('an early resend starts the countdown from the server', async () => {
+  const status = await requestCode(createRefusal(30_000));
+  expect(status).toHaveTextContent(/less than a minute ago/);
+  expect(screen.getByTestId('recovery-send-code')).toBeDisabled();
+});
+
+test('the daily limit names the time at which it ends', async () => {
+  const status = await requestCode(createRefusal(3_600_000));
+  expect(status).toHaveTextContent(/Try again after .*\d\d:\d\d/);
+});
+
+test('a failed request can be repeated at once', async () => {
+  await requestCode(createErrorResponse(503, 'serviceUnavailable'));
+  expect(screen.getByTestId('recovery-send-code')).toBeEnabled();
+});
+
+test('correcting the phone ends the countdown', async () => {
+  await requestCode({ body: { resendAt: '2025-01-10T02:01:00Z' } });
+  fireEvent.changeText(screen.getByTestId('recovery-phone'), '13800000001');
+  expect(screen.getByTestId('recovery-send-code')).toBeEnabled();
+});
