@@ -1,5 +1,6 @@
 """A grower's monthly statement as a CSV file."""
 
+from collections.abc import AsyncIterator
 from datetime import datetime
 from decimal import Decimal
 
@@ -8,7 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.core.clock import BUSINESS_TIME_ZONE, add_months
 from lanyuan.core.csv_export import CSV_BOM, CsvCell, format_csv_rows
+from lanyuan.core.pagination import MAX_PAGE_SIZE, Keyset, PageQuery, fetch_page
 from lanyuan.ledger.models import LedgerEntry, MonthTotal
+from lanyuan.ledger.movements import EntryType
 from lanyuan.ledger.queries import OWN_ENTRIES
 from lanyuan.ledger.schemas import Language, LedgerEntryRead
 
@@ -52,27 +55,50 @@ _OPENING_BALANCE = select(func.sum(MonthTotal.in_fen - MonthTotal.out_fen).cast(
 )
 _MONTH_ENTRIES = OWN_ENTRIES.where(
     LedgerEntry.at >= bindparam("start"), LedgerEntry.at < bindparam("end")
-).order_by(LedgerEntry.at, LedgerEntry.id)
+)
+_OLDEST_FIRST = Keyset(LedgerEntry.at, LedgerEntry.id)
 
 
 async def build_statement(
     session: AsyncSession, *, user_id: int, month: str, language: Language
 ) -> str:
+    labels = _LABELS[language]
+    balance_fen = await session.scalar(_OPENING_BALANCE, {"user_id": user_id, "month": month}) or 0
+    opening_row = _build_balance_row(labels["opening"], balance_fen)
+    chunks = [CSV_BOM, format_csv_rows([_HEADERS[language], opening_row])]
+    async for entries in _read_entry_pages(session, user_id=user_id, month=month):
+        rows = []
+        for entry in entries:
+            balance_fen += entry.amount_fen
+            rows.append(_build_entry_row(entry, balance_fen, labels))
+        chunks.append(format_csv_rows(rows))
+    chunks.append(format_csv_rows([_build_balance_row(labels["closing"], balance_fen)]))
+    return "".join(chunks)
+
+
+async def _read_entry_pages(
+    session: AsyncSession, *, user_id: int, month: str
+) -> AsyncIterator[list[LedgerEntryRead]]:
+    """Other requests run between two pages, so that a large month cannot stall the process."""
     parameters = {
         "user_id": user_id,
-        "month": month,
         "start": _get_month_start(month),
         "end": _get_month_start(add_months(month, 1)),
     }
-    balance_fen = await session.scalar(_OPENING_BALANCE, parameters) or 0
-    labels = _LABELS[language]
-    rows = [_HEADERS[language], _build_balance_row(labels["opening"], balance_fen)]
-    for row in await session.execute(_MONTH_ENTRIES, parameters):
-        entry = LedgerEntryRead.model_validate(row)
-        balance_fen += entry.amount_fen
-        rows.append(_build_entry_row(entry, balance_fen, labels))
-    rows.append(_build_balance_row(labels["closing"], balance_fen))
-    return CSV_BOM + format_csv_rows(rows)
+    query = PageQuery(limit=MAX_PAGE_SIZE)
+    while True:
+        page = await fetch_page(
+            session,
+            _MONTH_ENTRIES,
+            keyset=_OLDEST_FIRST,
+            query=query,
+            convert=LedgerEntryRead.model_validate,
+            parameters=parameters,
+        )
+        yield page.items
+        if page.next_cursor is None:
+            return
+        query.cursor = page.next_cursor
 
 
 def _get_month_start(month: str) -> datetime:
@@ -90,7 +116,7 @@ def _build_balance_row(label: str, balance_fen: int) -> list[CsvCell]:
 def _build_entry_row(
     entry: LedgerEntryRead, balance_fen: int, labels: dict[str, str]
 ) -> list[CsvCell]:
-    is_prepayment = entry.type == "deposit" and entry.order_id is None
+    is_prepayment = entry.type is EntryType.DEPOSIT and entry.order_id is None
     label = labels["prepayment" if is_prepayment else entry.type]
     return [
         f"{entry.at.astimezone(BUSINESS_TIME_ZONE):%Y-%m-%d %H:%M}",

@@ -2,6 +2,10 @@ from datetime import UTC, datetime
 
 import pytest
 
+from lanyuan.core.audit import OPERATOR
+from lanyuan.core.pagination import MAX_PAGE_SIZE
+from lanyuan.ledger.schemas import PrepaymentCreate
+from lanyuan.ledger.service import record_prepayment
 from tests.back_office.support import DEPOSIT_FEN, TOTAL_FEN, read_body
 
 
@@ -126,6 +130,20 @@ async def test_statement_runs_from_opening_to_closing_balance(back_office, growe
         '"2025-03-01 00:00","Refund","",-12.50,0.00,87.50,"退回"',
         '"","Closing balance","","","",87.50,""',
     ]
+
+
+async def test_statement_holds_a_month_of_several_pages(grower, grower_client, database, clock):
+    entry_count = MAX_PAGE_SIZE + 1
+    async with database.transaction() as session:
+        for _ in range(entry_count):
+            data = PrepaymentCreate(amount_fen=100)
+            await record_prepayment(
+                session, user_id=grower.id, data=data, actor=OPERATOR, now=clock.now()
+            )
+
+    response = await grower_client.get("/ledger/statement?month=2025-02")
+
+    assert response.text.splitlines()[-1] == f'"","期末余额","","","",{entry_count}.00,""'
 
 
 async def test_statement_excludes_later_months(back_office, grower_client, clock):
