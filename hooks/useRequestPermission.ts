@@ -15,12 +15,16 @@ export function useRequestPermission(
   name: PermissionName,
 ): () => Promise<PermissionStatus | 'cancelled'> {
   const { t } = useTranslation();
-  const { permissions } = useDevice();
+  const { permissions, platform } = useDevice();
   const confirm = useConfirm();
   return useCallback(async () => {
     const status = await permissions.checkPermission(name);
     if (status !== 'denied') {
       return status;
+    }
+    // The iOS prompt shows our reason itself, and App Review rejects a dismissible prompt before it.
+    if (platform === 'ios' && name !== 'notifications') {
+      return permissions.requestPermission(name);
     }
     const shouldRequest = await confirm({
       title: t(`permissions.${name}.title`),
@@ -29,5 +33,5 @@ export function useRequestPermission(
       cancelLabel: t('common.notNow'),
     });
     return shouldRequest ? permissions.requestPermission(name) : 'cancelled';
-  }, [confirm, name, permissions, t]);
+  }, [confirm, name, permissions, platform, t]);
 }

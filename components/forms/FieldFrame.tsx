@@ -28,15 +28,15 @@ export function FieldFrame({
       {!hideLabel && <AppText variant="label">{label}</AppText>}
       {children}
       {error ? (
-        <AppText
-          variant="caption"
-          color="error"
-          role="alert"
-          aria-live="polite"
-          testID={testID && `${testID}-error`}
-        >
-          {error}
-        </AppText>
+        <View role="alert" aria-live="polite">
+          <AppText
+            variant="caption"
+            color="error"
+            testID={testID && `${testID}-error`}
+          >
+            {error}
+          </AppText>
+        </View>
       ) : null}
       {hint && !error ? (
         <AppText variant="caption" color="muted">

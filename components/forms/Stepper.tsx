@@ -9,6 +9,7 @@ import {
   stepQuantity,
   type QuantityRule,
 } from '../../domain/quantity';
+import { useInputAppearance } from '../../hooks/useInputAppearance';
 import { useFieldStyles } from '../../styles/fields';
 import { layout } from '../../styles/layout';
 import { fonts, radii } from '../../theme';
@@ -41,6 +42,7 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const appearance = useInputAppearance();
   const fieldStyles = useFieldStyles();
   const width =
     INPUT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
@@ -73,6 +75,7 @@ export function Stepper({
       <View style={{ width }}>
         <TextInput
           aria-label={label}
+          {...appearance}
           aria-disabled={disabled}
           value={text}
           editable={!disabled}

@@ -1,7 +1,7 @@
 import { makeStyles } from '@rneui/themed';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { useColors } from '../../hooks/useColors';
+import { useInputAppearance } from '../../hooks/useInputAppearance';
 import { useFieldStyles } from '../../styles/fields';
 import { spacing } from '../../theme';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
@@ -27,7 +27,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
-  const colors = useColors();
+  const appearance = useInputAppearance();
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame
@@ -48,8 +48,9 @@ export function TextField({
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.primary}
+          {...appearance}
+          // iOS scrolls a multiline input above the keyboard only when it does not scroll itself.
+          scrollEnabled={!inputProps.multiline}
           maxFontSizeMultiplier={2}
           onFocus={event => {
             setIsFocused(true);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Animated,
   Easing,
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -57,6 +58,8 @@ function OpenSheet({
   const insets = useSafeAreaInsets();
   const [progress] = useState(() => new Animated.Value(0));
   useEffect(() => {
+    // Otherwise iOS refocuses the previous field when the sheet closes.
+    Keyboard.dismiss();
     const animation = Animated.timing(progress, {
       toValue: 1,
       duration: ENTRY_DURATION_MS,
