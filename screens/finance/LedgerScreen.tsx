@@ -1,11 +1,100 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ListRenderItemInfo } from 'react-native';
+import { FilterBar } from '../../components/ChipBar';
 import { BackHeader } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
+import { PagedList } from '../../components/states/PagedList';
+import { SkeletonBlock, SkeletonCards } from '../../components/states/skeletons';
+import { NoMatchMessage, StateMessage } from '../../components/states/StateMessage';
+import { useLedgerPagesInfiniteQuery } from '../../services/api/endpoints/finance';
+import type { EntryType, LedgerEntryRead } from '../../services/api/generated';
+import { getPageItems } from '../../services/api/paging';
+import { useFinanceStyles } from '../../styles/finance';
+import { LedgerEntryRow } from './LedgerEntryRow';
+import { MonthHeader } from './MonthHeader';
+import { StatementAction } from './StatementAction';
+
+const ENTRY_TYPES: EntryType[] = ['deposit', 'balance', 'refund', 'settlement'];
+const PAGE_SIZE = 50;
 
 export function LedgerScreen(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useFinanceStyles();
+  const [type, setType] = useState<EntryType>();
+  const query = useLedgerPagesInfiniteQuery({ type, limit: PAGE_SIZE });
+  const { currentData } = query;
+  const entries = useMemo(() => getPageItems(currentData), [currentData]);
+  const totalsByMonth = useMemo(
+    () =>
+      new Map(
+        currentData?.pages.flatMap(page => page.months).map(total => [total.month, total]),
+      ),
+    [currentData],
+  );
+
+  function renderEntry({ item, index }: ListRenderItemInfo<LedgerEntryRead>): ReactElement {
+    const isFirstOfMonth = entries[index - 1]?.month !== item.month;
+    return (
+      <>
+        {isFirstOfMonth && (
+          <MonthHeader month={item.month} total={totalsByMonth.get(item.month)} />
+        )}
+        <LedgerEntryRow
+          entry={item}
+          isFirstOfMonth={isFirstOfMonth}
+          isLastOfMonth={entries[index + 1]?.month !== item.month}
+        />
+      </>
+    );
+  }
+
   return (
-    <Screen header={<BackHeader title="Ledger" />} testID="ledger-screen">
-      {null}
+    <Screen
+      header={
+        <BackHeader
+          title={t('finance.ledger.title')}
+          actions={<StatementAction oldestMonth={entries.at(-1)?.month} />}
+        />
+      }
+      toolbar={
+        <FilterBar
+          options={ENTRY_TYPES.map(value => ({
+            value,
+            label: t(`finance.ledger.filters.${value}`),
+          }))}
+          value={type}
+          onChange={setType}
+        />
+      }
+      savedAt={query.fulfilledTimeStamp}
+      testID="ledger-screen"
+    >
+      <PagedList
+        key={type}
+        query={query}
+        renderItem={renderEntry}
+        contentContainerStyle={styles.ledgerList}
+        skeleton={
+          <>
+            <SkeletonBlock width={130} height={22} />
+            <SkeletonCards count={8} imageSize={38} />
+          </>
+        }
+        empty={
+          type ? (
+            <NoMatchMessage onClear={() => setType(undefined)} />
+          ) : (
+            <StateMessage
+              icon="receipt-outline"
+              title={t('finance.ledger.emptyTitle')}
+              message={t('finance.ledger.emptyMessage')}
+              testID="empty-state"
+            />
+          )
+        }
+        testID="ledger-list"
+      />
     </Screen>
   );
 }

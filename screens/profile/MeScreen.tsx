@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { BackHeader } from '../../components/layout/headers';
-import { Screen } from '../../components/layout/Screen';
+import { useAppSelector } from '../../store/hooks';
+import { selectUser } from '../../store/session';
+import { GrowerProfile } from './GrowerProfile';
+import { VisitorProfile } from './VisitorProfile';
 
 export function MeScreen(): ReactElement {
-  return (
-    <Screen header={<BackHeader title="Me" />} testID="me-screen">
-      {null}
-    </Screen>
-  );
+  const user = useAppSelector(selectUser);
+  return user ? <GrowerProfile key={user.id} user={user} /> : <VisitorProfile />;
 }

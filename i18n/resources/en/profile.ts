@@ -1,1 +1,28 @@
-export const profile = {};
+export const profile = {
+  role: 'Franchised grower',
+  settings: 'Settings',
+  notifications: 'Notifications',
+  unreadNotifications: 'Notifications, {{count}} unread',
+  requests: 'My requests',
+  addresses: 'Addresses',
+  labels: 'Label printing',
+  contact: 'Contact us',
+  join: 'Apply to join',
+  privacy: 'Privacy policy',
+  terms: 'Terms of use',
+  depositsDue_one: '{{count}} deposit due',
+  depositsDue_other: '{{count}} deposits due',
+  paymentsDue_one: '{{count}} payment due',
+  paymentsDue_other: '{{count}} payments due',
+  growing: '{{count}} growing',
+  accessDisabledTitle: 'App access is turned off',
+  signIn: 'Sign in',
+  visitorTitle: 'Already a Lanyuan grower?',
+  visitorMessage:
+    'Sign in to order seedlings, follow production, check your account and print labels.',
+  joinHint: 'Become a franchised grower',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage:
+    'Your cart and label draft stay on this phone for your next sign-in.',
+};
