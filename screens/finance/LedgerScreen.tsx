@@ -1,12 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListRenderItemInfo } from 'react-native';
-import { FilterBar } from '../../components/ChipBar';
-import { BackHeader } from '../../components/layout/headers';
-import { Screen } from '../../components/layout/Screen';
-import { PagedList } from '../../components/states/PagedList';
+import { FilteredListScreen } from '../../components/layout/FilteredListScreen';
 import { SkeletonBlock, SkeletonCards } from '../../components/states/skeletons';
-import { NoMatchMessage, StateMessage } from '../../components/states/StateMessage';
+import { StateMessage } from '../../components/states/StateMessage';
 import { useLedgerPagesInfiniteQuery } from '../../services/api/endpoints/finance';
 import type { EntryType, LedgerEntryRead } from '../../services/api/generated';
 import { getPageItems } from '../../services/api/paging';
@@ -49,52 +46,33 @@ export function LedgerScreen(): ReactElement {
     );
   }
 
+  const options = ENTRY_TYPES.map(value => ({
+    value,
+    label: t(`finance.ledger.filters.${value}`),
+  }));
   return (
-    <Screen
-      header={
-        <BackHeader
-          title={t('finance.ledger.title')}
-          actions={<StatementAction oldestMonth={entries.at(-1)?.month} />}
+    <FilteredListScreen
+      title={t('finance.ledger.title')}
+      actions={<StatementAction oldestMonth={entries.at(-1)?.month} />}
+      filter={{ options, value: type, onChange: setType }}
+      query={query}
+      renderItem={renderEntry}
+      contentContainerStyle={styles.ledgerList}
+      skeleton={
+        <>
+          <SkeletonBlock width={130} height={22} />
+          <SkeletonCards count={8} imageSize={38} />
+        </>
+      }
+      empty={
+        <StateMessage
+          icon="receipt-outline"
+          title={t('finance.ledger.emptyTitle')}
+          message={t('finance.ledger.emptyMessage')}
+          testID="empty-state"
         />
       }
-      toolbar={
-        <FilterBar
-          options={ENTRY_TYPES.map(value => ({
-            value,
-            label: t(`finance.ledger.filters.${value}`),
-          }))}
-          value={type}
-          onChange={setType}
-        />
-      }
-      savedAt={query.fulfilledTimeStamp}
       testID="ledger-screen"
-    >
-      <PagedList
-        key={type}
-        query={query}
-        renderItem={renderEntry}
-        contentContainerStyle={styles.ledgerList}
-        skeleton={
-          <>
-            <SkeletonBlock width={130} height={22} />
-            <SkeletonCards count={8} imageSize={38} />
-          </>
-        }
-        empty={
-          type ? (
-            <NoMatchMessage onClear={() => setType(undefined)} />
-          ) : (
-            <StateMessage
-              icon="receipt-outline"
-              title={t('finance.ledger.emptyTitle')}
-              message={t('finance.ledger.emptyMessage')}
-              testID="empty-state"
-            />
-          )
-        }
-        testID="ledger-list"
-      />
-    </Screen>
+    />
   );
 }

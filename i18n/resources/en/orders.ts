@@ -5,7 +5,6 @@ export const orders = {
   emptyTitle: 'No orders yet',
   emptyMessage:
     'An order appears here once your manager has accepted a purchase request and set its deposit.',
-  openShop: 'Go to Shop',
   status: {
     awaitingDeposit: 'Awaiting deposit',
     inProduction: 'In production',
@@ -14,14 +13,10 @@ export const orders = {
     settled: 'Settled',
     cancelled: 'Cancelled',
   },
-  arrival: 'Arrival: {{month}}',
-  placedOn: 'Placed {{date}}',
-  total: 'Total',
   dueNow: 'Due now',
   amountDue: '{{amount}} due now',
   dueMessage:
     'Pay as agreed with your manager. The payment shows here once finance has recorded it.',
-  payments: 'Payments',
   deposit: 'Deposit',
   balance: 'Balance',
   paid: 'Paid so far',
@@ -34,7 +29,6 @@ export const orders = {
   },
   progress: 'Progress',
   lines: 'Varieties',
-  deliverTo: 'Deliver to',
   request: 'Purchase request',
   production: {
     title: 'My production orders',

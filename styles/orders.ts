@@ -1,0 +1,12 @@
+import { makeStyles } from '@rneui/themed';
+import { radii, spacing } from '../theme';
+
+export const useOrderStyles = makeStyles(({ colors }) => ({
+  paymentRow: { paddingVertical: spacing.md },
+  dueStrip: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.warningTint,
+  },
+}));
