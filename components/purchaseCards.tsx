@@ -11,7 +11,10 @@ import { Thumbnail } from './RemoteImage';
 
 interface PurchaseProps {
   /** A request or an order. */
-  purchase: Pick<RequestRead, 'number' | 'lines' | 'arrivalMonth' | 'totalFen' | 'createdAt'>;
+  purchase: Pick<
+    RequestRead,
+    'number' | 'lines' | 'arrivalMonth' | 'totalFen' | 'createdAt'
+  >;
   statusChip: ReactNode;
   testID: string;
 }
@@ -31,8 +34,11 @@ export function PurchaseCard({
   testID,
 }: PurchaseCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatList, formatQuantities, formatShortMonth } = useFormatters();
-  const varietyNames = [...new Set(purchase.lines.map(line => line.varietyName))];
+  const { formatDate, formatList, formatQuantities, formatShortMonth } =
+    useFormatters();
+  const varietyNames = [
+    ...new Set(purchase.lines.map(line => line.varietyName)),
+  ];
   return (
     <Card onPress={onPress} testID={testID}>
       <View style={layout.spread}>
@@ -65,7 +71,11 @@ export function PurchaseCard({
 }
 
 /** The first card of a request's or an order's details. `testID` is the total's. */
-export function PurchaseTotalCard({ purchase, statusChip, testID }: PurchaseProps): ReactElement {
+export function PurchaseTotalCard({
+  purchase,
+  statusChip,
+  testID,
+}: PurchaseProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth, formatQuantities } = useFormatters();
   return (

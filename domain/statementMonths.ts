@@ -12,6 +12,11 @@ export function listStatementMonths(
   oldestMonth = currentMonth,
 ): string[] {
   const start = parseISO(currentMonth);
-  const end = min([subMonths(start, MIN_MONTH_COUNT - 1), parseISO(oldestMonth)]);
-  return eachMonthOfInterval({ start, end }).map(date => format(date, 'yyyy-MM'));
+  const end = min([
+    subMonths(start, MIN_MONTH_COUNT - 1),
+    parseISO(oldestMonth),
+  ]);
+  return eachMonthOfInterval({ start, end }).map(date =>
+    format(date, 'yyyy-MM'),
+  );
 }

@@ -22,7 +22,7 @@ export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
 export interface AppStoreHandle {
   store: AppStore;
   persistor: Persistor;
-  /** Ends the store's subscriptions to the device and its probe loop. */
+  /** Ends the store's subscriptions to the device, its probe loop and its cache timers. */
   dispose(): void;
 }
 
@@ -77,6 +77,7 @@ export function createAppStore(device: Device): AppStoreHandle {
     unsubscribeFromNetwork();
     appStateSubscription.remove();
     listeners.clearListeners();
+    store.dispatch(baseApi.util.resetApiState());
   }
 
   return { store, persistor, dispose };

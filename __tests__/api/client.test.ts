@@ -18,13 +18,18 @@ function createClient(token: string | null = null) {
 test.each([
   ['abc', 'Bearer abc'],
   [null, undefined],
-])('with the token %s the Authorization header is %s', async (token, header) => {
-  const { http, server } = createClient(token);
+])(
+  'with the token %s the Authorization header is %s',
+  async (token, header) => {
+    const { http, server } = createClient(token);
 
-  await http.get('/shop');
+    await http.get('/shop');
 
-  expect(server.getRequests('GET /shop')[0].headers.Authorization).toBe(header);
-});
+    expect(server.getRequests('GET /shop')[0].headers.Authorization).toBe(
+      header,
+    );
+  },
+);
 
 test('a call times out after 10 seconds', async () => {
   const { config } = await createClient().http.get('/shop');
@@ -35,7 +40,9 @@ test('a call times out after 10 seconds', async () => {
 test('a list repeats its parameter, null is left out and text is encoded', async () => {
   const { http, server } = createClient();
 
-  await http.get('/shop', { params: { specId: [1, 2], cursor: null, search: 'a&b=c' } });
+  await http.get('/shop', {
+    params: { specId: [1, 2], cursor: null, search: 'a&b=c' },
+  });
 
   expect(server.getRequests('GET /shop')[0].url).toBe(
     'https://api.example.com/shop?specId=1&specId=2&search=a%26b%3Dc',
@@ -45,11 +52,18 @@ test('a list repeats its parameter, null is left out and text is encoded', async
 test('a 422 keeps its code and field errors', async () => {
   const { http, server } = createClient();
   const fields = { phone: 'invalidPhone' };
-  server.setRoute('GET /shop', createErrorResponse(422, 'validationFailed', { fields }));
+  server.setRoute(
+    'GET /shop',
+    createErrorResponse(422, 'validationFailed', { fields }),
+  );
 
   const error = await http.get('/shop').catch(toApiError);
 
-  expect(error).toMatchObject({ status: 422, code: 'validationFailed', fields });
+  expect(error).toMatchObject({
+    status: 422,
+    code: 'validationFailed',
+    fields,
+  });
 });
 
 test("a proxy's HTML error page is an unexpected error", async () => {
@@ -65,5 +79,8 @@ test.each([
   ['ETIMEDOUT', 'timeout'],
   ['ERR_NETWORK', 'network'],
 ])('the axios code %s becomes %s', (axiosCode, code) => {
-  expect(toApiError(new AxiosError('Failed', axiosCode))).toEqual({ status: null, code });
+  expect(toApiError(new AxiosError('Failed', axiosCode))).toEqual({
+    status: null,
+    code,
+  });
 });

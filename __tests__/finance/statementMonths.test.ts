@@ -6,12 +6,21 @@ const formatMonth = (index: number) =>
 
 test('the months run back without a gap, for a year or to the oldest entry', () => {
   fc.assert(
-    fc.property(fc.integer({ min: 2020 * 12, max: 2100 * 12 }), fc.nat(100), (currentIndex, age) => {
-      const months = listStatementMonths(formatMonth(currentIndex), formatMonth(currentIndex - age));
+    fc.property(
+      fc.integer({ min: 2020 * 12, max: 2100 * 12 }),
+      fc.nat(100),
+      (currentIndex, age) => {
+        const months = listStatementMonths(
+          formatMonth(currentIndex),
+          formatMonth(currentIndex - age),
+        );
 
-      expect(months).toEqual(
-        Array.from({ length: Math.max(12, age + 1) }, (_, offset) => formatMonth(currentIndex - offset)),
-      );
-    }),
+        expect(months).toEqual(
+          Array.from({ length: Math.max(12, age + 1) }, (_, offset) =>
+            formatMonth(currentIndex - offset),
+          ),
+        );
+      },
+    ),
   );
 });

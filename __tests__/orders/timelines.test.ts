@@ -1,19 +1,30 @@
 import { i18n } from '../../i18n';
-import { buildOrderTimeline, buildProductionTimeline } from '../../screens/orders/timelines';
+import {
+  buildOrderTimeline,
+  buildProductionTimeline,
+} from '../../screens/orders/timelines';
 
 const t = i18n.getFixedT('en');
 const at = '2025-02-28T16:30:00Z';
 
-const createHistory = (...statuses: any[]) => statuses.map(status => ({ status, at, note: '' }));
+const createHistory = (...statuses: any[]) =>
+  statuses.map(status => ({ status, at, note: '' }));
 const summarise = (steps: { title: string; state: string }[]) =>
   steps.map(({ title, state }) => `${state}: ${title}`);
 
-const PRODUCTION = { labName: 'Lab', nurseryName: 'A', frozen: false, transfers: [] };
+const PRODUCTION = {
+  labName: 'Lab',
+  nurseryName: 'A',
+  frozen: false,
+  transfers: [],
+};
 
 test('an open order lists the steps that remain', () => {
   const history = createHistory('awaitingDeposit', 'inProduction', 'ready');
 
-  expect(summarise(buildOrderTimeline(t, { status: 'ready', history }))).toEqual([
+  expect(
+    summarise(buildOrderTimeline(t, { status: 'ready', history })),
+  ).toEqual([
     'completed: Awaiting deposit',
     'completed: In production',
     'current: Ready to ship',
@@ -25,10 +36,9 @@ test('an open order lists the steps that remain', () => {
 test('a cancelled order ends at its cancellation', () => {
   const history = createHistory('awaitingDeposit', 'cancelled');
 
-  expect(summarise(buildOrderTimeline(t, { status: 'cancelled', history }))).toEqual([
-    'completed: Awaiting deposit',
-    'failed: Cancelled',
-  ]);
+  expect(
+    summarise(buildOrderTimeline(t, { status: 'cancelled', history })),
+  ).toEqual(['completed: Awaiting deposit', 'failed: Cancelled']);
 });
 
 test('production names the lab and each nursery in turn', () => {
@@ -55,7 +65,12 @@ test('production names the lab and each nursery in turn', () => {
 test('frozen production has no upcoming step', () => {
   const history = createHistory('planned');
 
-  const steps = buildProductionTimeline(t, { ...PRODUCTION, status: 'planned', frozen: true, history });
+  const steps = buildProductionTimeline(t, {
+    ...PRODUCTION,
+    status: 'planned',
+    frozen: true,
+    history,
+  });
 
   expect(summarise(steps)).toEqual(['completed: Planned at Lab']);
 });

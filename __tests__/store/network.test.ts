@@ -3,7 +3,9 @@ import { selectIsOffline } from '../../store/network';
 import { createTestPhone } from '../support/phone';
 import { createErrorResponse } from '../support/server';
 
-beforeEach(() => jest.useFakeTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 const loadContact = () => generatedApi.endpoints.getContact.initiate();
 

@@ -1,7 +1,11 @@
 import { waitFor } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { SliceStorage } from '../../store/persistence/SliceStorage';
-import { languageChanged, selectThemePreference, themeChanged } from '../../store/preferences';
+import {
+  languageChanged,
+  selectThemePreference,
+  themeChanged,
+} from '../../store/preferences';
 import { selectToken, sessionStarted } from '../../store/session';
 import { saveSlice, selectHasWriteFailed } from '../../store/storageStatus';
 import { createSession, createTestPhone, setAppState } from '../support/phone';
@@ -51,7 +55,8 @@ test('a read that takes a minute still restores the value', async () => {
   jest.useFakeTimers();
   const { startStore, storage } = await createPhoneWith(DARK_PREFERENCES);
   const { getItem } = storage;
-  storage.getItem = key => new Promise(resolve => setTimeout(() => resolve(getItem(key)), 60_000));
+  storage.getItem = key =>
+    new Promise(resolve => setTimeout(() => resolve(getItem(key)), 60_000));
 
   const startup = startStore();
   await jest.advanceTimersByTimeAsync(60_000);
@@ -61,7 +66,9 @@ test('a read that takes a minute still restores the value', async () => {
 
 test('a read that fails once is retried', async () => {
   const { startStore, storage } = await createPhoneWith(DARK_PREFERENCES);
-  jest.spyOn(storage, 'getItem').mockRejectedValueOnce(new Error('Database is locked'));
+  jest
+    .spyOn(storage, 'getItem')
+    .mockRejectedValueOnce(new Error('Database is locked'));
 
   const { store } = await startStore();
 
@@ -103,7 +110,13 @@ test('signing in replaces a session that could not be read', async () => {
   expect(selectToken((await startStore()).store.getState())).toBe('token-1');
 });
 
-test.each(['{"theme":"da', '', 'null', '[]', '{"theme":7,"_persist":{"version":1}}'])(
+test.each([
+  '{"theme":"da',
+  '',
+  'null',
+  '[]',
+  '{"theme":7,"_persist":{"version":1}}',
+])(
   'the corrupt value %j is set aside and its key stays writable',
   async text => {
     const { startStore, storage } = await createPhoneWith(text);
@@ -137,7 +150,9 @@ test('a failed write is reported', async () => {
 
   store.dispatch(languageChanged('zh'));
 
-  await waitFor(() => expect(selectHasWriteFailed(store.getState(), 'preferences')).toBe(true));
+  await waitFor(() =>
+    expect(selectHasWriteFailed(store.getState(), 'preferences')).toBe(true),
+  );
 });
 
 test('going to the background retries a failed write', async () => {
@@ -150,7 +165,9 @@ test('going to the background retries a failed write', async () => {
 
   setAppState('background');
 
-  await waitFor(() => expect(selectHasWriteFailed(store.getState(), 'preferences')).toBe(false));
+  await waitFor(() =>
+    expect(selectHasWriteFailed(store.getState(), 'preferences')).toBe(false),
+  );
   expect(await storage.getItem(KEY)).toContain('"zh"');
 });
 
@@ -172,12 +189,21 @@ test('a slow write cannot overwrite a later one', async () => {
 });
 
 test('migrations run in order from the stored version', async () => {
-  const { storage } = await createPhoneWith('{"steps":[],"_persist":{"version":1}}');
-  const addStep = (step: number) => (state: any) => ({ ...state, steps: [...state.steps, step] });
+  const { storage } = await createPhoneWith(
+    '{"steps":[],"_persist":{"version":1}}',
+  );
+  const addStep = (step: number) => (state: any) => ({
+    ...state,
+    steps: [...state.steps, step],
+  });
   const sliceStorage = new SliceStorage({
     storage,
     storageKey: KEY,
-    policy: { storage: 'storage', version: 3, migrations: { 1: addStep(1), 2: addStep(2), 3: addStep(3) } },
+    policy: {
+      storage: 'storage',
+      version: 3,
+      migrations: { 1: addStep(1), 2: addStep(2), 3: addStep(3) },
+    },
     initialState: { steps: [] },
     onStatusChange: jest.fn(),
   });

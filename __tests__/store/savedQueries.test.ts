@@ -2,12 +2,22 @@ import fc from 'fast-check';
 import '../../services/api/endpoints/finance';
 import { generatedApi } from '../../services/api/generated';
 import type { AppStore } from '../../store';
-import { addSavedQuery, MAX_PAGE_COUNT, type SavedQueryMap } from '../../store/savedQueryLimits';
+import {
+  addSavedQuery,
+  MAX_PAGE_COUNT,
+  type SavedQueryMap,
+} from '../../store/savedQueryLimits';
 import { sessionStarted, signOut } from '../../store/session';
 import { createSession, createTestPhone, setAppState } from '../support/phone';
 import { createErrorResponse } from '../support/server';
 
-const ACCOUNT = { userId: '1', balanceFen: 700, escrowFen: 200, availableFen: 500, escrowOrders: [] };
+const ACCOUNT = {
+  userId: '1',
+  balanceFen: 700,
+  escrowFen: 200,
+  availableFen: 500,
+  escrowOrders: [],
+};
 const ANDROID_MAX_VALUE_BYTES = 2_000_000;
 const { getAccount } = generatedApi.endpoints;
 
@@ -28,12 +38,16 @@ async function startWithSavedAccount() {
 }
 
 test('after an offline restart a query has its last result and load time', async () => {
-  const { startStore, standIns, fulfilledTimeStamp } = await startWithSavedAccount();
+  const { startStore, standIns, fulfilledTimeStamp } =
+    await startWithSavedAccount();
   standIns.network.updateState({ isConnected: false });
 
   const { store } = await startStore();
 
-  expect(await loadAccount(store)).toMatchObject({ data: ACCOUNT, fulfilledTimeStamp });
+  expect(await loadAccount(store)).toMatchObject({
+    data: ACCOUNT,
+    fulfilledTimeStamp,
+  });
 });
 
 test('a saved result shows while the new one loads', async () => {
@@ -47,7 +61,10 @@ test('a saved result shows while the new one loads', async () => {
 
   const { data } = await loadAccount(store);
 
-  expect([dataWhileLoading, data]).toMatchObject([{ balanceFen: 700 }, { balanceFen: 900 }]);
+  expect([dataWhileLoading, data]).toMatchObject([
+    { balanceFen: 700 },
+    { balanceFen: 900 },
+  ]);
 });
 
 test('an unused result stays readable after a foreground refetch', async () => {
@@ -65,7 +82,9 @@ test('signing out erases private results from the storage', async () => {
   await store.dispatch(signOut());
   await persistor.flush();
 
-  expect(await standIns.storage.getItem('lanyuan.privateQueries')).not.toContain('balanceFen');
+  expect(
+    await standIns.storage.getItem('lanyuan.privateQueries'),
+  ).not.toContain('balanceFen');
 });
 
 test("an account never sees another account's result", async () => {
@@ -103,7 +122,9 @@ test('a 403 discards the saved result', async () => {
 test('a query without the persist option is not saved', async () => {
   const { store } = await createTestPhone().startStore(createSession());
 
-  const { isSuccess } = await store.dispatch(generatedApi.endpoints.getMe.initiate());
+  const { isSuccess } = await store.dispatch(
+    generatedApi.endpoints.getMe.initiate(),
+  );
 
   expect(isSuccess).toBe(true);
   expect(store.getState().privateQueries.entries).toEqual({});
@@ -116,7 +137,11 @@ function createQuery(data: unknown) {
 test('a long list keeps its leading pages', () => {
   const pages = Array.from({ length: 200 }, (_, index) => index);
 
-  const { list } = addSavedQuery({}, 'list', createQuery({ pages, pageParams: pages }));
+  const { list } = addSavedQuery(
+    {},
+    'list',
+    createQuery({ pages, pageParams: pages }),
+  );
 
   const leadingPages = pages.slice(0, MAX_PAGE_COUNT);
   expect(list.data).toEqual({ pages: leadingPages, pageParams: leadingPages });
@@ -137,11 +162,14 @@ test('the saved results always fit one Android storage value', () => {
   fc.assert(
     fc.property(fc.array(fc.nat(300_000), { maxLength: 20 }), lengths => {
       const entries = lengths.reduce<SavedQueryMap>(
-        (saved, length, index) => addSavedQuery(saved, `key${index}`, createQuery('兰'.repeat(length))),
+        (saved, length, index) =>
+          addSavedQuery(saved, `key${index}`, createQuery('兰'.repeat(length))),
         {},
       );
 
-      expect(Buffer.byteLength(JSON.stringify(entries))).toBeLessThan(ANDROID_MAX_VALUE_BYTES);
+      expect(Buffer.byteLength(JSON.stringify(entries))).toBeLessThan(
+        ANDROID_MAX_VALUE_BYTES,
+      );
     }),
     { numRuns: 20 },
   );

@@ -13,7 +13,8 @@ import { saveSlice } from '../../store/storageStatus';
 import { createSession, createTestPhone, setAppState } from '../support/phone';
 import { createErrorResponse } from '../support/server';
 
-const loadAccount = () => generatedApi.endpoints.getAccount.initiate(undefined, { subscribe: false });
+const loadAccount = () =>
+  generatedApi.endpoints.getAccount.initiate(undefined, { subscribe: false });
 
 async function startSignedIn() {
   const phone = createTestPhone();
@@ -26,13 +27,18 @@ test('the session is stored in the secure storage only', async () => {
 
   await store.dispatch(saveSlice('session'));
 
-  expect(await standIns.secureStorage.getItem('lanyuan.session')).toContain('token-1');
+  expect(await standIns.secureStorage.getItem('lanyuan.session')).toContain(
+    'token-1',
+  );
   expect(await standIns.storage.getItem('lanyuan.session')).toBeNull();
 });
 
 test('a session past its expiry survives an offline restart', async () => {
   const phone = createTestPhone();
-  const { store } = await phone.startStore({ ...createSession(), expiresAt: '2001-01-01T00:00:00Z' });
+  const { store } = await phone.startStore({
+    ...createSession(),
+    expiresAt: '2001-01-01T00:00:00Z',
+  });
   await store.dispatch(saveSlice('session'));
   phone.standIns.network.updateState({ isConnected: false });
 
@@ -64,7 +70,9 @@ test('signing in clears wasExpired', async () => {
 test('a 401 for a superseded token is ignored', async () => {
   const { store, server } = await startSignedIn();
   server.setRoute('GET /account', () => {
-    store.dispatch(sessionStarted({ ...createSession(), token: 'replacement' }));
+    store.dispatch(
+      sessionStarted({ ...createSession(), token: 'replacement' }),
+    );
     return createErrorResponse(401, 'unauthenticated');
   });
 
@@ -75,10 +83,15 @@ test('a 401 for a superseded token is ignored', async () => {
 
 test('a 401 for a wrong password keeps the session', async () => {
   const { store, server } = await startSignedIn();
-  server.setRoute('POST /auth/login', createErrorResponse(401, 'invalidCredentials'));
+  server.setRoute(
+    'POST /auth/login',
+    createErrorResponse(401, 'invalidCredentials'),
+  );
 
   await store.dispatch(
-    generatedApi.endpoints.signIn.initiate({ credentials: { account: 'other', password: 'wrong' } }),
+    generatedApi.endpoints.signIn.initiate({
+      credentials: { account: 'other', password: 'wrong' },
+    }),
   );
 
   expect(selectIsSignedIn(store.getState())).toBe(true);
@@ -87,11 +100,15 @@ test('a 401 for a wrong password keeps the session', async () => {
 test('a 403 reloads the permissions', async () => {
   const { store, server } = await startSignedIn();
   server.setRoute('GET /account', createErrorResponse(403, 'permissionDenied'));
-  server.setRoute('GET /me', { body: createSession({ permissions: ['shop'] }).user });
+  server.setRoute('GET /me', {
+    body: createSession({ permissions: ['shop'] }).user,
+  });
 
   await store.dispatch(loadAccount());
 
-  await waitFor(() => expect(selectUser(store.getState())?.permissions).toEqual(['shop']));
+  await waitFor(() =>
+    expect(selectUser(store.getState())?.permissions).toEqual(['shop']),
+  );
 });
 
 test('a 403 from GET /me does not request it again', async () => {
@@ -106,11 +123,15 @@ test('a 403 from GET /me does not request it again', async () => {
 
 test('returning to the foreground reloads the user', async () => {
   const { store, server } = await startSignedIn();
-  server.setRoute('GET /me', { body: createSession({ displayName: 'Renamed' }).user });
+  server.setRoute('GET /me', {
+    body: createSession({ displayName: 'Renamed' }).user,
+  });
 
   setAppState('active');
 
-  await waitFor(() => expect(selectUser(store.getState())?.displayName).toBe('Renamed'));
+  await waitFor(() =>
+    expect(selectUser(store.getState())?.displayName).toBe('Renamed'),
+  );
 });
 
 test('signing out revokes the token', async () => {
@@ -122,7 +143,10 @@ test('signing out revokes the token', async () => {
   expect(server.getRequests('POST /auth/logout')).toMatchObject([
     { headers: { Authorization: 'Bearer token-1' } },
   ]);
-  expect(store.getState().session).toMatchObject({ current: null, unrevokedTokens: [] });
+  expect(store.getState().session).toMatchObject({
+    current: null,
+    unrevokedTokens: [],
+  });
 });
 
 test('a token signed out offline is revoked on reconnection, with another account signed in', async () => {
@@ -131,11 +155,18 @@ test('a token signed out offline is revoked on reconnection, with another accoun
   await store.dispatch(signOut());
   store.dispatch(sessionStarted(createSession({ id: '2' })));
   server.setRoute('GET /me', { body: createSession({ id: '2' }).user });
-  server.setRoute('POST /auth/logout', createErrorResponse(401, 'unauthenticated'));
+  server.setRoute(
+    'POST /auth/logout',
+    createErrorResponse(401, 'unauthenticated'),
+  );
 
   standIns.network.updateState({ isConnected: true });
 
-  await waitFor(() => expect(store.getState().session.unrevokedTokens).toEqual([]));
-  expect(server.getRequests('POST /auth/logout')[0]?.headers.Authorization).toBe('Bearer token-1');
+  await waitFor(() =>
+    expect(store.getState().session.unrevokedTokens).toEqual([]),
+  );
+  expect(
+    server.getRequests('POST /auth/logout')[0]?.headers.Authorization,
+  ).toBe('Bearer token-1');
   expect(selectToken(store.getState())).toBe('token-2');
 });

@@ -33,9 +33,11 @@ export function createSession(user: Partial<UserRead> = {}): SessionRead {
   };
 }
 
-const disposers: (() => void)[] = [];
+const disposers: (() => Promise<void>)[] = [];
 
-afterEach(() => disposers.splice(0).forEach(dispose => dispose()));
+afterEach(async () => {
+  await Promise.all(disposers.splice(0).map(dispose => dispose()));
+});
 
 /** A phone made of stand-ins and a stub server. Its storage outlives each store, so a second `startStore` is a restart. */
 export function createTestPhone() {
@@ -53,7 +55,10 @@ export function createTestPhone() {
   /** Resolves once the stored state is restored. With `session`, signs in first. */
   async function startStore(session?: SessionRead) {
     const { store, persistor, dispose } = createAppStore(device);
-    disposers.push(dispose);
+    disposers.push(async () => {
+      dispose();
+      await persistor.flush();
+    });
     await new Promise<void>(resolve =>
       persistor.subscribe(() => persistor.getState().bootstrapped && resolve()),
     );

@@ -1,15 +1,22 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { FilterBar } from '../ChipBar';
+import type { Option } from '../sheets/OptionSheet';
 import { PagedList } from '../states/PagedList';
 import { NoMatchMessage } from '../states/StateMessage';
 import { BackHeader } from './headers';
 import { Screen } from './Screen';
 
-interface FilteredListScreenProps<Item, Value extends string>
-  extends ComponentProps<typeof PagedList<Item>> {
+interface FilteredListScreenProps<
+  Item,
+  Value extends string,
+> extends ComponentProps<typeof PagedList<Item>> {
   title: string;
   actions?: ReactNode;
-  filter: ComponentProps<typeof FilterBar<Value>>;
+  filter: {
+    options: readonly Option<Value>[];
+    value: Value | undefined;
+    onChange(value: NoInfer<Value> | undefined): void;
+  };
   testID: string;
 }
 

@@ -4,11 +4,7 @@ import { createSimulatedTransport } from '../printer/simulatedTransport';
 import { createFakePushService } from '../push/fakePushService';
 import { createNetworkStandIn } from './network';
 import { createPhoneStandIns } from './phone';
-import {
-  createMemoryBackend,
-  createStorageStandIn,
-  type StorageBackend,
-} from './storage';
+import { createStorageStandIn, type StorageBackend } from './storage';
 
 interface StandInOptions {
   storageBackend?: StorageBackend;
@@ -19,7 +15,7 @@ export type StandIns = ReturnType<typeof createStandIns>;
 
 /** Every stand-in with its controls, for the preview, the journeys and Jest. */
 export function createStandIns({
-  storageBackend = createMemoryBackend(),
+  storageBackend,
   upstreamPush,
 }: StandInOptions = {}) {
   return {

@@ -8,7 +8,7 @@ export interface StorageBackend {
   removeItem(key: string): void;
 }
 
-export function createMemoryBackend(): StorageBackend {
+function createMemoryBackend(): StorageBackend {
   const values = new Map<string, string>();
   return {
     getItem: key => values.get(key) ?? null,
@@ -17,7 +17,7 @@ export function createMemoryBackend(): StorageBackend {
   };
 }
 
-export function createStorageStandIn(backend: StorageBackend) {
+export function createStorageStandIn(backend = createMemoryBackend()) {
   const state = createObservable({
     shouldFailReads: false,
     shouldFailWrites: false,

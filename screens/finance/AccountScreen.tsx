@@ -23,7 +23,9 @@ function EscrowOrders({ orders }: { orders: EscrowOrderRead[] }): ReactElement {
   if (orders.length === 0) {
     return (
       <Card testID="no-escrow">
-        <AppText variant="subheading">{t('finance.account.noEscrowTitle')}</AppText>
+        <AppText variant="subheading">
+          {t('finance.account.noEscrowTitle')}
+        </AppText>
         <AppText variant="caption" color="muted">
           {t('finance.account.noEscrowMessage')}
         </AppText>
@@ -42,7 +44,11 @@ function EscrowOrders({ orders }: { orders: EscrowOrderRead[] }): ReactElement {
             onPress={() => navigation.navigate('Order', { orderId: id })}
           />
         ) : (
-          <DetailRow key={id} label={number} value={<Amount fen={escrowFen} />} />
+          <DetailRow
+            key={id}
+            label={number}
+            value={<Amount fen={escrowFen} />}
+          />
         ),
       )}
     </RowCard>

@@ -69,9 +69,17 @@ export function BalanceCard({
   const styles = useFinanceStyles();
   return (
     <View style={styles.balanceCard} testID="balance-card">
-      <Figure name="available" fen={amounts?.availableFen} hasFailed={hasFailed} />
+      <Figure
+        name="available"
+        fen={amounts?.availableFen}
+        hasFailed={hasFailed}
+      />
       <View style={styles.balanceFigures}>
-        <Figure name="balance" fen={amounts?.balanceFen} hasFailed={hasFailed} />
+        <Figure
+          name="balance"
+          fen={amounts?.balanceFen}
+          hasFailed={hasFailed}
+        />
         <Figure name="escrow" fen={amounts?.escrowFen} hasFailed={hasFailed} />
       </View>
     </View>

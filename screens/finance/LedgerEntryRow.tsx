@@ -31,7 +31,9 @@ function EntryContent({ entry, isLink }: EntryContentProps): ReactElement {
   const { formatDay } = useFormatters();
   const { amountFen, escrowDeltaFen, orderNumber } = entry;
   const kind =
-    entry.type === 'deposit' && entry.orderId === null ? 'prepayment' : entry.type;
+    entry.type === 'deposit' && entry.orderId === null
+      ? 'prepayment'
+      : entry.type;
   const kindText = t(`finance.ledger.kinds.${kind}`);
   const isReversal = entry.reversesEntryId !== null;
   // Such an entry leaves the account balance as it is.
@@ -46,12 +48,18 @@ function EntryContent({ entry, isLink }: EntryContentProps): ReactElement {
       <View style={layout.fill}>
         <View style={layout.spread}>
           <AppText variant="subheading" style={layout.shrink}>
-            {isReversal ? t('finance.ledger.reversal', { kind: kindText }) : kindText}
+            {isReversal
+              ? t('finance.ledger.reversal', { kind: kindText })
+              : kindText}
           </AppText>
           {isEscrowMove ? (
             <Amount fen={Math.abs(escrowDeltaFen)} color="muted" />
           ) : (
-            <Amount fen={amountFen} signed color={amountFen > 0 ? 'success' : 'text'} />
+            <Amount
+              fen={amountFen}
+              signed
+              color={amountFen > 0 ? 'success' : 'text'}
+            />
           )}
         </View>
         <View style={layout.spread}>

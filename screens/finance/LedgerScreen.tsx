@@ -2,7 +2,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListRenderItemInfo } from 'react-native';
 import { FilteredListScreen } from '../../components/layout/FilteredListScreen';
-import { SkeletonBlock, SkeletonCards } from '../../components/states/skeletons';
+import {
+  SkeletonBlock,
+  SkeletonCards,
+} from '../../components/states/skeletons';
 import { StateMessage } from '../../components/states/StateMessage';
 import { useLedgerPagesInfiniteQuery } from '../../services/api/endpoints/finance';
 import type { EntryType, LedgerEntryRead } from '../../services/api/generated';
@@ -25,17 +28,25 @@ export function LedgerScreen(): ReactElement {
   const totalsByMonth = useMemo(
     () =>
       new Map(
-        currentData?.pages.flatMap(page => page.months).map(total => [total.month, total]),
+        currentData?.pages
+          .flatMap(page => page.months)
+          .map(total => [total.month, total]),
       ),
     [currentData],
   );
 
-  function renderEntry({ item, index }: ListRenderItemInfo<LedgerEntryRead>): ReactElement {
+  function renderEntry({
+    item,
+    index,
+  }: ListRenderItemInfo<LedgerEntryRead>): ReactElement {
     const isFirstOfMonth = entries[index - 1]?.month !== item.month;
     return (
       <>
         {isFirstOfMonth && (
-          <MonthHeader month={item.month} total={totalsByMonth.get(item.month)} />
+          <MonthHeader
+            month={item.month}
+            total={totalsByMonth.get(item.month)}
+          />
         )}
         <LedgerEntryRow
           entry={item}

@@ -45,7 +45,10 @@ export function StatementAction({
         message: isApiError(error)
           ? getErrorText(error)
           : t('finance.statement.shareFailed'),
-        action: { label: t('common.retry'), onPress: () => shareStatement(month) },
+        action: {
+          label: t('common.retry'),
+          onPress: () => shareStatement(month),
+        },
       });
     }
   }
@@ -63,9 +66,10 @@ export function StatementAction({
         <OptionSheet
           visible
           title={t('finance.statement.title')}
-          options={listStatementMonths(toShanghaiMonth(Date.now()), oldestMonth).map(
-            month => ({ value: month, label: formatMonth(month) }),
-          )}
+          options={listStatementMonths(
+            toShanghaiMonth(Date.now()),
+            oldestMonth,
+          ).map(month => ({ value: month, label: formatMonth(month) }))}
           onSelect={shareStatement}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -17,11 +17,20 @@ interface PaymentRowProps {
   progress?: string;
 }
 
-function PaymentRow({ name, fen, color, progress }: PaymentRowProps): ReactElement {
+function PaymentRow({
+  name,
+  fen,
+  color,
+  progress,
+}: PaymentRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useOrderStyles();
   return (
-    <View accessible style={[layout.spread, styles.paymentRow]} testID={`order-${name}`}>
+    <View
+      accessible
+      style={[layout.spread, styles.paymentRow]}
+      testID={`order-${name}`}
+    >
       <View style={layout.shrink}>
         <AppText variant="label">{t(`orders.${name}`)}</AppText>
         {progress ? (
@@ -40,7 +49,11 @@ export function OrderPayments({ order }: { order: OrderRead }): ReactElement {
   const isBeforeReady =
     order.status === 'awaitingDeposit' || order.status === 'inProduction';
 
-  function describeProgress(owedFen: number, paidFen: number, isDue: boolean): string {
+  function describeProgress(
+    owedFen: number,
+    paidFen: number,
+    isDue: boolean,
+  ): string {
     if (owedFen === 0 || order.status === 'cancelled') {
       return t('orders.instalment.notOwed');
     }
@@ -50,7 +63,9 @@ export function OrderPayments({ order }: { order: OrderRead }): ReactElement {
     if (paidFen > 0) {
       return t('orders.instalment.partlyPaid', { amount: formatYuan(paidFen) });
     }
-    return isDue ? t('orders.instalment.unpaid') : t('orders.instalment.dueWhenReady');
+    return isDue
+      ? t('orders.instalment.unpaid')
+      : t('orders.instalment.dueWhenReady');
   }
 
   return (
@@ -58,12 +73,20 @@ export function OrderPayments({ order }: { order: OrderRead }): ReactElement {
       <PaymentRow
         name="deposit"
         fen={order.depositFen}
-        progress={describeProgress(order.depositFen, order.depositPaidFen, true)}
+        progress={describeProgress(
+          order.depositFen,
+          order.depositPaidFen,
+          true,
+        )}
       />
       <PaymentRow
         name="balance"
         fen={order.balanceFen}
-        progress={describeProgress(order.balanceFen, order.balancePaidFen, !isBeforeReady)}
+        progress={describeProgress(
+          order.balanceFen,
+          order.balancePaidFen,
+          !isBeforeReady,
+        )}
       />
       <PaymentRow name="paid" fen={order.paidFen} />
       <PaymentRow

@@ -59,19 +59,29 @@ function OrderDetails({ order }: { order: OrderRead }): ReactElement {
       <Card style={layout.row}>
         <AddressSummary address={order.address} />
       </Card>
-      <RecordLinks request={{ id: order.requestId, number: order.requestNumber }} />
+      <RecordLinks
+        request={{ id: order.requestId, number: order.requestNumber }}
+      />
     </>
   );
 }
 
-export function OrderScreen({ route }: StaticScreenProps<{ orderId: string }>): ReactElement {
+export function OrderScreen({
+  route,
+}: StaticScreenProps<{ orderId: string }>): ReactElement {
   const { t } = useTranslation();
   const callAction = useCallManagerAction();
   const query = useGetOrderQuery({ orderId: route.params.orderId });
   const number = query.currentData?.number;
   return (
     <Screen
-      header={<BackHeader title={number ? t('orders.orderTitle', { number }) : t('orders.order')} />}
+      header={
+        <BackHeader
+          title={
+            number ? t('orders.orderTitle', { number }) : t('orders.order')
+          }
+        />
+      }
       footer={callAction && <Button variant="secondary" {...callAction} />}
       savedAt={query.fulfilledTimeStamp}
       testID="order-screen"

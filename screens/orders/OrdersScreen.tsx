@@ -32,7 +32,11 @@ export function OrdersScreen(): ReactElement {
           icon="cube-outline"
           title={t('orders.emptyTitle')}
           message={t('orders.emptyMessage')}
-          action={canShop ? { title: t('ordering.openShop'), onPress: openShop } : undefined}
+          action={
+            canShop
+              ? { title: t('ordering.openShop'), onPress: openShop }
+              : undefined
+          }
           testID="empty-state"
         />
       }

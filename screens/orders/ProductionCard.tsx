@@ -21,7 +21,9 @@ export const ProductionCard = memo(function ProductionCardView({
   return (
     <Card
       onPress={() =>
-        navigation.navigate('ProductionOrder', { productionOrderId: production.id })
+        navigation.navigate('ProductionOrder', {
+          productionOrderId: production.id,
+        })
       }
       testID="production-card"
     >
@@ -38,7 +40,9 @@ export const ProductionCard = memo(function ProductionCardView({
           </AppText>
           <AppText variant="caption" color="muted">
             {production.nurseryName} ·{' '}
-            {t('orders.production.due', { month: formatShortMonth(production.dueMonth) })}
+            {t('orders.production.due', {
+              month: formatShortMonth(production.dueMonth),
+            })}
           </AppText>
         </View>
       </View>

@@ -1,4 +1,7 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,7 +39,9 @@ function ProductionDetails({ production }: ProductionProps): ReactElement {
       {production.frozen && (
         <Notice
           title={t('orders.production.frozenTitle')}
-          message={t('orders.production.frozenMessage', { number: production.orderNumber })}
+          message={t('orders.production.frozenMessage', {
+            number: production.orderNumber,
+          })}
           testID="frozen-notice"
         />
       )}
@@ -53,17 +58,29 @@ function ProductionDetails({ production }: ProductionProps): ReactElement {
         </View>
       </Card>
       <RowCard>
-        <DetailRow label={t('orders.production.quantity')} value={formatQuantities([production])} />
-        <DetailRow label={t('orders.production.dueMonth')} value={formatMonth(production.dueMonth)} />
+        <DetailRow
+          label={t('orders.production.quantity')}
+          value={formatQuantities([production])}
+        />
+        <DetailRow
+          label={t('orders.production.dueMonth')}
+          value={formatMonth(production.dueMonth)}
+        />
         <DetailRow
           label={t('orders.production.nursery')}
           value={production.nurseryName}
           testID="production-nursery"
         />
-        <DetailRow label={t('orders.production.lab')} value={production.labName} />
+        <DetailRow
+          label={t('orders.production.lab')}
+          value={production.labName}
+        />
       </RowCard>
       <SectionTitle title={t('orders.progress')} />
-      <Timeline steps={buildProductionTimeline(t, production)} testID="production-timeline" />
+      <Timeline
+        steps={buildProductionTimeline(t, production)}
+        testID="production-timeline"
+      />
       <RecordLinks
         order={{ id: production.orderId, number: production.orderNumber }}
         request={{ id: production.requestId, number: production.requestNumber }}

@@ -16,7 +16,10 @@ interface RecordLinksProps {
 }
 
 /** Links to the records that this one came from, as far as the grower may open them. */
-export function RecordLinks({ request, order }: RecordLinksProps): ReactElement | null {
+export function RecordLinks({
+  request,
+  order,
+}: RecordLinksProps): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canOpenRequest = useHasPermission('shop');
@@ -31,7 +34,13 @@ export function RecordLinks({ request, order }: RecordLinksProps): ReactElement 
           icon="cube-outline"
           title={t('orders.order')}
           detail={linkedOrder.number}
-          onPress={() => navigation.navigate('Order', { orderId: linkedOrder.id }, { pop: true })}
+          onPress={() =>
+            navigation.navigate(
+              'Order',
+              { orderId: linkedOrder.id },
+              { pop: true },
+            )
+          }
           testID="open-order"
         />
       )}
@@ -40,7 +49,13 @@ export function RecordLinks({ request, order }: RecordLinksProps): ReactElement 
           icon="document-text-outline"
           title={t('orders.request')}
           detail={request.number}
-          onPress={() => navigation.navigate('Request', { requestId: request.id }, { pop: true })}
+          onPress={() =>
+            navigation.navigate(
+              'Request',
+              { requestId: request.id },
+              { pop: true },
+            )
+          }
           testID="open-request"
         />
       )}

@@ -25,12 +25,22 @@ const PRODUCTION_TONES: Record<ProductionStatus, Tone> = {
 };
 
 export const ORDER_STATUSES = Object.keys(ORDER_TONES) as OrderStatus[];
-export const PRODUCTION_STATUSES = Object.keys(PRODUCTION_TONES) as ProductionStatus[];
+export const PRODUCTION_STATUSES = Object.keys(
+  PRODUCTION_TONES,
+) as ProductionStatus[];
 
-export function OrderStatusChip({ status }: { status: OrderStatus }): ReactElement {
+export function OrderStatusChip({
+  status,
+}: {
+  status: OrderStatus;
+}): ReactElement {
   const { t } = useTranslation();
   return (
-    <StatusChip label={t(`orders.status.${status}`)} tone={ORDER_TONES[status]} testID="order-status" />
+    <StatusChip
+      label={t(`orders.status.${status}`)}
+      tone={ORDER_TONES[status]}
+      testID="order-status"
+    />
   );
 }
 
@@ -42,7 +52,11 @@ export function ProductionStatusChip({
   const { t } = useTranslation();
   return (
     <StatusChip
-      label={frozen ? t('orders.production.frozen') : t(`orders.production.status.${status}`)}
+      label={
+        frozen
+          ? t('orders.production.frozen')
+          : t(`orders.production.status.${status}`)
+      }
       tone={frozen ? 'warning' : PRODUCTION_TONES[status]}
       testID="production-status"
     />

@@ -18,7 +18,10 @@ const UPCOMING_ORDER_STATUSES: Record<OrderStatus, OrderStatus[]> = {
 };
 
 /** A transfer is optional, so it is never shown in advance. */
-const UPCOMING_PRODUCTION_STATUSES: Record<ProductionStatus, ProductionStatus[]> = {
+const UPCOMING_PRODUCTION_STATUSES: Record<
+  ProductionStatus,
+  ProductionStatus[]
+> = {
   planned: ['growing', 'done'],
   growing: ['done'],
   transferred: ['done'],
@@ -48,7 +51,10 @@ function buildSteps(
         state: hasFailed ? 'failed' : state,
       };
     }),
-    ...upcomingTitles.map<TimelineStep>(title => ({ title, state: 'upcoming' })),
+    ...upcomingTitles.map<TimelineStep>(title => ({
+      title,
+      state: 'upcoming',
+    })),
   ];
 }
 
@@ -96,7 +102,10 @@ export function buildProductionTimeline(
 
   return buildSteps(
     t,
-    production.history.map(event => ({ ...event, title: getTitle(event.status) })),
+    production.history.map(event => ({
+      ...event,
+      title: getTitle(event.status),
+    })),
     production.frozen
       ? []
       : UPCOMING_PRODUCTION_STATUSES[production.status].map(next =>

@@ -6,5 +6,9 @@ import { VisitorProfile } from './VisitorProfile';
 
 export function MeScreen(): ReactElement {
   const user = useAppSelector(selectUser);
-  return user ? <GrowerProfile key={user.id} user={user} /> : <VisitorProfile />;
+  return user ? (
+    <GrowerProfile key={user.id} user={user} />
+  ) : (
+    <VisitorProfile />
+  );
 }

@@ -36,51 +36,52 @@ export function RecordsMenu({
   const openScreen = (screen: RecordsScreen): void =>
     navigation.navigate('Tabs', { screen: 'MeTab', params: { screen } });
 
-  const rows: (ComponentProps<typeof MenuRow> & { permission: Permission })[] = [
-    {
-      permission: 'shop',
-      icon: 'document-text-outline',
-      title: t('profile.requests'),
-      onPress: () =>
-        navigation.navigate('Tabs', {
-          screen: 'OrderTab',
-          params: { screen: 'Requests', initial: false, pop: true },
-        }),
-      testID: 'me-requests',
-    },
-    {
-      permission: 'orders',
-      icon: 'cube-outline',
-      title: t('orders.title'),
-      detail: <PaymentsDueChip summary={summary} />,
-      onPress: () => openScreen('Orders'),
-      testID: 'me-orders',
-    },
-    {
-      permission: 'production',
-      icon: 'leaf-outline',
-      title: t('orders.production.title'),
-      detail: summary?.growingCount
-        ? t('profile.growing', { count: summary.growingCount })
-        : undefined,
-      onPress: () => openScreen('ProductionOrders'),
-      testID: 'me-production-orders',
-    },
-    {
-      permission: 'account',
-      icon: 'wallet-outline',
-      title: t('finance.account.title'),
-      onPress: () => openScreen('Account'),
-      testID: 'me-account',
-    },
-    {
-      permission: 'ledger',
-      icon: 'receipt-outline',
-      title: t('finance.ledger.title'),
-      onPress: () => openScreen('Ledger'),
-      testID: 'me-ledger',
-    },
-  ];
+  const rows: (ComponentProps<typeof MenuRow> & { permission: Permission })[] =
+    [
+      {
+        permission: 'shop',
+        icon: 'document-text-outline',
+        title: t('profile.requests'),
+        onPress: () =>
+          navigation.navigate('Tabs', {
+            screen: 'OrderTab',
+            params: { screen: 'Requests', initial: false, pop: true },
+          }),
+        testID: 'me-requests',
+      },
+      {
+        permission: 'orders',
+        icon: 'cube-outline',
+        title: t('orders.title'),
+        detail: <PaymentsDueChip summary={summary} />,
+        onPress: () => openScreen('Orders'),
+        testID: 'me-orders',
+      },
+      {
+        permission: 'production',
+        icon: 'leaf-outline',
+        title: t('orders.production.title'),
+        detail: summary?.growingCount
+          ? t('profile.growing', { count: summary.growingCount })
+          : undefined,
+        onPress: () => openScreen('ProductionOrders'),
+        testID: 'me-production-orders',
+      },
+      {
+        permission: 'account',
+        icon: 'wallet-outline',
+        title: t('finance.account.title'),
+        onPress: () => openScreen('Account'),
+        testID: 'me-account',
+      },
+      {
+        permission: 'ledger',
+        icon: 'receipt-outline',
+        title: t('finance.ledger.title'),
+        onPress: () => openScreen('Ledger'),
+        testID: 'me-ledger',
+      },
+    ];
   const allowedRows = rows.filter(row => permissions.includes(row.permission));
   if (allowedRows.length === 0) {
     return null;

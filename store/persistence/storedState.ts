@@ -20,7 +20,7 @@ export function parseStoredState(text: string): StoredState | undefined {
   }
 }
 
-/** Checks that each stored member has the JSON type of its initial value. A null initial value stands for an optional object. */
+/** Checks that each stored member has the JSON type of its initial value. A null initial value admits any type. */
 export function matchesShape(
   state: StoredState,
   initialState: object,
@@ -30,7 +30,7 @@ export function matchesShape(
     return (
       type === 'undefined' ||
       type === getJsonType(initialValue) ||
-      (initialValue === null && type === 'object')
+      initialValue === null
     );
   });
 }

@@ -9,7 +9,8 @@ export const finance = {
       'What you pay for an order is held in escrow until the order is settled. The rest of your balance is available for new orders or a refund.',
     escrowOrders: 'Held for orders',
     noEscrowTitle: 'Nothing in escrow',
-    noEscrowMessage: 'An order is listed here from its first payment until it is settled.',
+    noEscrowMessage:
+      'An order is listed here from its first payment until it is settled.',
   },
   ledger: {
     title: 'My ledger',

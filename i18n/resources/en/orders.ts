@@ -46,7 +46,8 @@ export const orders = {
     },
     frozen: 'Frozen',
     frozenTitle: 'This production is frozen',
-    frozenMessage: 'Order {{number}} was cancelled, so nothing here will change.',
+    frozenMessage:
+      'Order {{number}} was cancelled, so nothing here will change.',
     due: 'Due {{month}}',
     quantity: 'Quantity',
     dueMonth: 'Due',
