@@ -19,15 +19,31 @@ export function createNotificationPresenter(): NotificationPresenter {
   // A tap that launches the app arrives before the app subscribes.
   let pendingData: Record<string, string> | null = null;
 
+  function flushPendingPress(): void {
+    const data = pendingData;
+    if (data && listeners.size > 0) {
+      pendingData = null;
+      listeners.forEach(listener => listener(data));
+    }
+  }
+
   function reportPress({ id, data }: Notification): void {
     // Android reports a launching tap both as an event and as the initial notification.
     if (pressedIds.has(id)) {
       return;
     }
     pressedIds.add(id);
-    const pressData = (data ?? {}) as Record<string, string>;
-    pendingData = listeners.size === 0 ? pressData : null;
-    listeners.forEach(listener => listener(pressData));
+    pendingData = (data ?? {}) as Record<string, string>;
+    flushPendingPress();
+  }
+
+  /** Never reports during the subscribing effect, which runs before the navigator is ready. */
+  async function reportLaunchingPress(): Promise<void> {
+    const initial = await notifee.getInitialNotification();
+    if (initial) {
+      reportPress(initial.notification);
+    }
+    flushPendingPress();
   }
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
@@ -66,14 +82,7 @@ export function createNotificationPresenter(): NotificationPresenter {
 
     onNotificationPress(listener) {
       listeners.add(listener);
-      if (pendingData) {
-        listener(pendingData);
-        pendingData = null;
-      }
-      notifee
-        .getInitialNotification()
-        .then(initial => initial && reportPress(initial.notification))
-        .catch(console.warn);
+      reportLaunchingPress().catch(console.warn);
       return () => listeners.delete(listener);
     },
   };

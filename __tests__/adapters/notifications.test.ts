@@ -68,6 +68,16 @@ test('a tap before the app subscribes reaches the first subscriber only', async 
   expect(await subscribeToPresses(presenter)).not.toHaveBeenCalled();
 });
 
+test('an earlier tap is not reported before the subscribing call returns', async () => {
+  const presenter = createNotificationPresenter();
+  await emitEvent(notifee.onBackgroundEvent, EventType.PRESS);
+  const listener = jest.fn();
+
+  presenter.onNotificationPress(listener);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 test('the notification that launched the app is reported', async () => {
   jest
     .mocked(notifee.getInitialNotification)
