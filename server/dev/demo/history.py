@@ -1,7 +1,7 @@
 """A year of purchases. A purchase's age decides how far along its timeline it has come."""
 
 from collections.abc import Awaitable, Callable, Sequence
-from datetime import datetime, timedelta
+from datetime import UTC, datetime, timedelta
 from functools import partial
 from random import Random
 from typing import NamedTuple
@@ -21,7 +21,7 @@ from lanyuan.notifications.models import Notification
 from lanyuan.shop.models import Binding
 from lanyuan.users.models import User
 
-UNREAD_PERIOD = timedelta(days=4)
+UNREAD_PERIOD = timedelta(days=3)
 
 # Maps the days since submission to the step of that day.
 Timeline = dict[int, Callable[[Purchase, datetime], Awaitable[None]]]
@@ -92,7 +92,7 @@ async def load_history(session: AsyncSession, context: AppContext) -> None:
         if step.days_ago > 0
     ]
     for time, step in sorted(timed_steps, key=lambda timed_step: timed_step[0]):
-        await step.run(time)
+        await step.run(time.astimezone(UTC))
 
     # The worker would otherwise mail the manager about a year of old requests.
     await session.execute(delete(Job))
