@@ -1,7 +1,7 @@
 """The development entry point of the worker: `python -m dev.worker`."""
 
 import logging
-from datetime import datetime
+from datetime import UTC, datetime, timedelta
 from typing import Annotated
 
 import structlog
@@ -18,9 +18,12 @@ def run_dev_worker(
         datetime | None,
         typer.Option(parser=datetime.fromisoformat, metavar="ISO", help="Start the clock here."),
     ] = None,
+    clock_offset_ms: Annotated[int, typer.Option(help="Match the clock of the API.")] = 0,
 ) -> None:
     structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
-    context = create_dev_context(start=now)
+    context = create_dev_context(
+        start=now or datetime.now(UTC) + timedelta(milliseconds=clock_offset_ms)
+    )
     gateway = RecordingGateway(context)
     run_worker(context, Gateways(sms=gateway, mail=gateway))
 
