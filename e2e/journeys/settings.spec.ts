@@ -81,11 +81,10 @@ test('deletion erases the account on the server and on the phone', async ({
   createGrower,
 }) => {
   const grower = await createGrower(WITH_BINDING);
-  const { specId } = grower.bindings[0]!;
   const readStorage = () => page.evaluate(() => JSON.stringify(localStorage));
   await app.launch({ as: grower });
   await app.openTab('order');
-  await page.getByTestId(`shop-add-${specId}`).click();
+  await page.getByTestId('add-to-cart').click();
   await expect.poll(readStorage).toContain('priceFen');
   await openFromMe(app, page, 'me-settings');
   await page.getByTestId('settings-delete-account').click();

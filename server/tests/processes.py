@@ -2,7 +2,6 @@
 
 import asyncio
 import os
-import secrets
 import socket
 import subprocess
 import sys
@@ -12,13 +11,9 @@ from email import message_from_bytes, policy
 from aiosmtpd.controller import Controller
 
 from dev.databases import SERVER_DIRECTORY
+from dev.processes import find_free_port
 
 HOST = "127.0.0.1"
-
-
-def find_free_port():
-    with socket.create_server((HOST, 0)) as listener:
-        return listener.getsockname()[1]
 
 
 async def wait_until(condition, timeout_seconds=60):
@@ -36,27 +31,20 @@ def is_port_open(port):
 
 
 @contextmanager
-def run_process(*command, **options):
-    with subprocess.Popen(command, **options) as process:
-        try:
-            yield process
-        finally:
-            process.kill()
-
-
-def run_module(module, *arguments, environment, **options):
-    command = [sys.executable, "-m", module, *arguments]
-    return run_process(*command, cwd=SERVER_DIRECTORY, env=os.environ | environment, **options)
-
-
-def build_production_environment(database_url):
-    """Nothing listens on the Redis port unless a test overrides REDIS_URL."""
-    return {
-        "DATABASE_URL": database_url,
-        "REDIS_URL": f"redis://{HOST}:{find_free_port()}/0",
-        "SECRET_KEY": secrets.token_hex(32),
-        "PUBLIC_BASE_URL": "https://lanyuan.test",
-    }
+def run_worker_process(environment, log_path):
+    with log_path.open("ab") as log:
+        process = subprocess.Popen(
+            [sys.executable, "-m", "lanyuan.worker"],
+            cwd=SERVER_DIRECTORY,
+            env=os.environ | environment,
+            stdout=log,
+            stderr=log,
+        )
+    try:
+        yield process
+    finally:
+        process.kill()
+        process.wait()
 
 
 class RedisServer:

@@ -1,18 +1,17 @@
 """The production worker as a process, with real Redis, SMTP and HTTP servers."""
 
-import subprocess
 from datetime import UTC, datetime
 
 import pytest
 from aiohttp import web
 from aiohttp.test_utils import TestServer
 
+from dev.processes import build_environment
 from tests.processes import (
     HOST,
     RedisServer,
     SmtpServer,
-    build_production_environment,
-    run_module,
+    run_worker_process,
     wait_until,
 )
 
@@ -60,7 +59,7 @@ def log_path(tmp_path):
 
 @pytest.fixture
 def start_worker(database, settings, redis_server, smtp_server, sms_gateway, log_path):
-    environment = build_production_environment(settings.database_url) | {
+    environment = build_environment(settings) | {
         "REDIS_URL": redis_server.url,
         "SMS_GATEWAY_URL": str(sms_gateway.make_url("/sms")),
         "SMS_GATEWAY_TOKEN": "gateway-token",
@@ -70,8 +69,7 @@ def start_worker(database, settings, redis_server, smtp_server, sms_gateway, log
         "MAIL_FROM": "noreply@example.com",
         "APPLICATIONS_EMAIL": "franchise@example.com",
     }
-    with log_path.open("a") as log:
-        yield lambda: run_module("lanyuan.worker", environment=environment, stdout=log, stderr=log)
+    return lambda: run_worker_process(environment, log_path)
 
 
 @pytest.fixture
@@ -108,6 +106,20 @@ async def test_request_submitted_while_redis_is_down_is_mailed_when_it_returns(
         f"新采购申请 {first_number}",
         f"新采购申请 {second_number}",
     ]
+
+
+async def test_worker_started_before_redis_waits_for_it(
+    start_worker, submit_request, redis_server, smtp_server, log_path
+):
+    await redis_server.stop()
+    number = await submit_request("key")
+
+    with start_worker():
+        await wait_until(lambda: "Cannot connect to redis" in log_path.read_text())
+        await redis_server.start()
+        (mail,) = await wait_until(lambda: smtp_server.mails)
+
+    assert number in mail["Subject"]
 
 
 async def test_request_submitted_while_worker_and_mail_server_are_down_is_mailed(
@@ -152,11 +164,8 @@ async def test_worker_exits_cleanly_on_sigterm(start_worker, submit_request, smt
     assert process.returncode == 0
 
 
-def test_worker_names_missing_gateway_settings(database_url):
-    environment = build_production_environment(database_url)
+def test_worker_names_missing_gateway_settings(settings, log_path):
+    with run_worker_process(build_environment(settings), log_path) as process:
+        assert process.wait(timeout=60) == 1
 
-    with run_module("lanyuan.worker", environment=environment, stderr=subprocess.PIPE) as process:
-        _output, errors = process.communicate(timeout=60)
-
-    assert process.returncode == 1
-    assert b"SMS_GATEWAY_URL" in errors
+    assert "SMS_GATEWAY_URL" in log_path.read_text()

@@ -5,6 +5,7 @@ import pytest
 import uvicorn
 from sqlalchemy import text, update
 
+from dev.processes import find_free_port
 from lanyuan.notifications.hub import MAX_PENDING_CHANGES, Subscription
 from lanyuan.notifications.models import RecordKind
 from lanyuan.notifications.schemas import ChangeFrame
@@ -17,7 +18,7 @@ from tests.notifications.sockets import (
     receive_frame,
     send_token,
 )
-from tests.processes import HOST, find_free_port, wait_until
+from tests.processes import HOST, wait_until
 
 
 @pytest.fixture

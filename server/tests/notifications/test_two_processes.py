@@ -1,52 +1,35 @@
 from datetime import UTC, datetime
 
 import pytest
-from httpx import AsyncClient
+from httpx import URL, AsyncClient
 
+from dev.processes import build_environment, find_free_port, run_server
 from tests.notifications.sockets import open_socket, receive_frame
-from tests.processes import (
-    HOST,
-    build_production_environment,
-    find_free_port,
-    is_port_open,
-    run_module,
-    wait_until,
-)
+from tests.processes import HOST
 
 
 @pytest.fixture
-def environment(database_url):
-    return build_production_environment(database_url)
-
-
-@pytest.fixture
-def settings(settings, environment):
-    """Tokens from the factory must be valid in the API processes."""
-    return type(settings)(**dict(settings) | {"secret_key": environment["SECRET_KEY"]})
-
-
-@pytest.fixture
-async def ports(database, environment, clock):
+def server_urls(database, settings, clock, tmp_path):
+    """Two production API processes, with a Redis address on which nothing listens."""
     clock.time = datetime.now(UTC)
-    first, second = find_free_port(), find_free_port()
+    environment = build_environment(settings) | {"REDIS_URL": f"redis://{HOST}:{find_free_port()}"}
     with (
-        run_module("lanyuan.main", f"--port={first}", environment=environment),
-        run_module("lanyuan.main", f"--port={second}", environment=environment),
+        run_server(environment=environment, log_path=tmp_path / "first.log") as first,
+        run_server(environment=environment, log_path=tmp_path / "second.log") as second,
     ):
-        await wait_until(lambda: is_port_open(first) and is_port_open(second))
-        yield first, second
+        yield URL(first.url), URL(second.url)
 
 
-async def test_change_in_one_process_reaches_only_its_owner_in_another(ports, factory):
-    write_port, socket_port = ports
+async def test_change_in_one_process_reaches_only_its_owner_in_another(server_urls, factory):
+    write_url, socket_url = server_urls
     owner, neighbour = await factory.create_grower(), await factory.create_grower()
     requests = [await factory.create_request(owner), await factory.create_request(neighbour)]
     staff_headers = await factory.sign_in(await factory.create_staff())
 
     async with (
-        open_socket(socket_port, await factory.sign_in(owner)) as owner_socket,
-        open_socket(socket_port, await factory.sign_in(neighbour)) as neighbour_socket,
-        AsyncClient(base_url=f"http://{HOST}:{write_port}", headers=staff_headers) as staff,
+        open_socket(socket_url.port, await factory.sign_in(owner)) as owner_socket,
+        open_socket(socket_url.port, await factory.sign_in(neighbour)) as neighbour_socket,
+        AsyncClient(base_url=write_url, headers=staff_headers) as staff,
     ):
         for request in requests:
             (await staff.post(f"/admin/requests/{request.id}/review", json={})).raise_for_status()
