@@ -22,7 +22,7 @@ function EscrowOrders({ orders }: { orders: EscrowOrderRead[] }): ReactElement {
   const canOpenOrders = useHasPermission('orders');
   if (orders.length === 0) {
     return (
-      <Card testID="no-escrow">
+      <Card testID="empty-state">
         <AppText variant="subheading">
           {t('finance.account.noEscrowTitle')}
         </AppText>
