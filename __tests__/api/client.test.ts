@@ -66,6 +66,18 @@ test('a 422 keeps its code and field errors', async () => {
   });
 });
 
+test('a 423 keeps the seconds of its Retry-After header', async () => {
+  const { http, server } = createClient();
+  server.setRoute('GET /shop', {
+    ...createErrorResponse(423, 'signInLocked'),
+    headers: { 'retry-after': '900' },
+  });
+
+  const error = await http.get('/shop').catch(toApiError);
+
+  expect(error).toMatchObject({ retryAfterSeconds: 900 });
+});
+
 test("a proxy's HTML error page is an unexpected error", async () => {
   const { http, server } = createClient();
   server.setRoute('GET /shop', { status: 502, body: '<h1>Bad Gateway</h1>' });

@@ -10,6 +10,7 @@ export interface StubRequest {
 
 export interface StubResponse {
   status?: number;
+  headers?: Record<string, string>;
   body?: unknown;
 }
 
@@ -44,13 +45,16 @@ export function createStubServer() {
       body: config.data && JSON.parse(config.data),
     };
     requests.push(request);
-    const { status = 200, body } =
-      (await handlers.get(request.route)?.(request)) ??
-      createErrorResponse(404, 'notFound');
+    const {
+      status = 200,
+      headers = {},
+      body,
+    }: StubResponse = (await handlers.get(request.route)?.(request)) ??
+    createErrorResponse(404, 'notFound');
     const response = {
       status,
       statusText: '',
-      headers: {},
+      headers,
       data: body,
       config,
     };

@@ -120,7 +120,9 @@ test('a monthly statement reaches the share sheet with one byte order mark', asy
       {
         fileName: 'Lanyuan-statement-2025-01.csv',
         mimeType: 'text/csv',
-        text: expect.stringMatching(/^\uFEFFTime,.*Prepayment,,1234\.56/s),
+        text: expect.stringMatching(
+          /^\uFEFF"Time",.*"Prepayment","",1234\.56/s,
+        ),
       },
     ]);
 });

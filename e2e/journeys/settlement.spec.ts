@@ -69,7 +69,7 @@ test('from price list to settlement, the app shows the right figures at each ste
   await test.step('staff import a price list', async () => {
     const rows = [
       'account,variety,size,stage,price,months',
-      `${grower.account},Crimson Festival,2.5,seedling,¥12.50,2025年3月`,
+      `${grower.account},Crimson Festival 红韵,2.5,seedling,¥12.50,2025年3月`,
     ];
     await staff.post('/admin/imports/bindings', Buffer.from(rows.join('\r\n')));
   });

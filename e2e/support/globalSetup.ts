@@ -16,8 +16,6 @@ import { writeContactSheets } from './contactSheets';
 import { setRunEnvironment, START_TIME } from './environment';
 
 const TOKEN_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
-/** The worker's clock starts once it has loaded, and a clock behind the API's would delay jobs. */
-const WORKER_STARTUP_MS = 10_000;
 
 /** Replaces the database name in DATABASE_URL, which may have no host. */
 function buildDatabaseUrl(databaseName: string) {
@@ -67,10 +65,9 @@ export default async function setUpRun(config: FullConfig) {
     const previewServer = await startPreview(buildDirectory);
     await waitForUrl(`${apiUrl}/health/ping`, api);
     const clockOffsetMs = await measureClockOffset(apiUrl);
-    const workerTime = Date.now() + clockOffsetMs + WORKER_STARTUP_MS;
     children.push(
       startPythonModule(
-        ['dev.worker', '--now', new Date(workerTime).toISOString()],
+        ['dev.worker', `--clock-offset-ms=${clockOffsetMs}`],
         environment,
       ),
     );

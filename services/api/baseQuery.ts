@@ -39,7 +39,9 @@ export const baseQuery: ApiBaseQuery = async (
   options,
 ) => {
   const { client } = extra as { client: ApiClient };
-  const meta = { token: client.getToken(), persist: options?.persist };
+  // Saving the result of each search would displace the pages that are read offline.
+  const persist = params?.q ? undefined : options?.persist;
+  const meta = { token: client.getToken(), persist };
   try {
     const { data } = await client.http.request({
       url,

@@ -10,6 +10,8 @@ export interface ApiError {
   code: ErrorCode | ClientErrorCode;
   /** Maps a field path of a 422 response, such as `lines.0.qty`, to its error code. */
   fields?: ErrorBody['fields'];
+  /** The `Retry-After` header of a 423 or 429 response, which does not depend on the phone's clock. */
+  retryAfterSeconds?: number;
   /** The whole response body, for errors that carry more, such as `retryAt`. */
   body?: ErrorBody;
 }
@@ -40,8 +42,9 @@ export function toApiError(error: unknown): ApiError {
     const code = error.code === 'ETIMEDOUT' ? 'timeout' : 'network';
     return { status: null, code };
   }
-  const { status, data: body } = error.response;
+  const { status, headers, data: body } = error.response;
+  const retryAfterSeconds = Number(headers['retry-after']) || undefined;
   return hasErrorCode(body)
-    ? { status, code: body.code, fields: body.fields, body }
+    ? { status, code: body.code, fields: body.fields, retryAfterSeconds, body }
     : { status, code: 'unexpected' };
 }
