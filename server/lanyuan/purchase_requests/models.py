@@ -6,6 +6,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from lanyuan.core.history import StoredEvent
 from lanyuan.core.models import Entity, build_number_column
 from lanyuan.core.state_machine import StateMachine
 
@@ -51,12 +52,6 @@ class StoredAddress(TypedDict):
     phone: str
     region: str
     detail: str
-
-
-class StoredEvent(TypedDict):
-    status: str
-    at: str
-    note: str
 
 
 class PurchaseRequest(Entity):

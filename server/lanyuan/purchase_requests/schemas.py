@@ -7,6 +7,7 @@ from lanyuan.catalogue.models import Size, Stage
 from lanyuan.core.error_codes import FieldCode
 from lanyuan.core.errors import ErrorBody
 from lanyuan.core.fields import Id, Month, Note, Quantity, UnitPriceFen, build_field_error
+from lanyuan.core.history import StatusEvent
 from lanyuan.core.pagination import PageQuery
 from lanyuan.core.schemas import Schema
 from lanyuan.purchase_requests.models import RequestStatus
@@ -56,12 +57,6 @@ class RequestAddressRead(Schema):
     detail: str
 
 
-class RequestEventRead(Schema):
-    status: RequestStatus
-    at: datetime
-    note: str
-
-
 class RequestRead(Schema):
     id: Id
     number: str
@@ -73,7 +68,7 @@ class RequestRead(Schema):
     lines: list[RequestLineRead]
     total_fen: int
     status: RequestStatus
-    history: list[RequestEventRead] = Field(description="Oldest first.")
+    history: list[StatusEvent[RequestStatus]] = Field(description="Oldest first.")
     order_id: Id | None
     order_number: str | None
     created_at: datetime

@@ -8,6 +8,7 @@ from lanyuan.addresses.models import Address
 from lanyuan.core.audit import Actor, record_audit
 from lanyuan.core.error_codes import FieldCode
 from lanyuan.core.errors import IllegalTransitionError, InvalidFieldsError, NotFoundError
+from lanyuan.core.history import build_event
 from lanyuan.core.idempotency import run_idempotently
 from lanyuan.core.pagination import Keyset, Page, fetch_page
 from lanyuan.jobs.models import JobKind
@@ -19,7 +20,6 @@ from lanyuan.purchase_requests.models import (
     PurchaseRequest,
     RequestStatus,
     StoredAddress,
-    StoredEvent,
 )
 from lanyuan.purchase_requests.pricing import price_lines
 from lanyuan.purchase_requests.schemas import RequestCreate, RequestQuery, RequestRead
@@ -75,10 +75,6 @@ async def get_request(session: AsyncSession, *, user_id: int, request_id: int) -
     return RequestRead.model_validate(row)
 
 
-def _build_event(status: RequestStatus, note: str, now: datetime) -> StoredEvent:
-    return StoredEvent(status=status, at=now.isoformat(), note=note)
-
-
 async def _copy_address(session: AsyncSession, user_id: int, address_id: int) -> StoredAddress:
     connection = await session.connection()
     parameters = {"user_id": user_id, "address_id": address_id}
@@ -109,7 +105,7 @@ async def create_request(
         "lines": lines,
         "total_fen": sum(line["qty"] * line["price_fen"] for line in lines),
         "status": RequestStatus.SUBMITTED,
-        "history": [_build_event(RequestStatus.SUBMITTED, "", now)],
+        "history": [build_event(RequestStatus.SUBMITTED, note="", now=now)],
         "created_at": now,
     }
     connection = await session.connection()
@@ -153,7 +149,7 @@ def _change_status(
     request: PurchaseRequest, target: RequestStatus, note: str, now: datetime
 ) -> None:
     request.status = target
-    request.history = [*request.history, _build_event(target, note, now)]
+    request.history = [*request.history, build_event(target, note=note, now=now)]
 
 
 async def cancel_request(
