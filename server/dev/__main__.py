@@ -1,12 +1,10 @@
 """The development entry point of the API: `python -m dev`."""
 
 import asyncio
-import logging
 from datetime import datetime
 from typing import Annotated
 
 import psycopg
-import structlog
 import typer
 import uvicorn
 from fastapi.middleware.cors import CORSMiddleware
@@ -14,7 +12,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev import gateways
 from dev.databases import create_database, drop_database, get_database_url, migrate_database
 from dev.demo import load_demo_data
-from dev.environment import create_dev_context
+from dev.environment import configure_dev_logging, create_dev_context
 from lanyuan.app import create_app
 
 PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
@@ -43,7 +41,7 @@ def serve_dev_api(
         ) from None
     migrate_database(database_url)
 
-    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
+    configure_dev_logging()
     context = create_dev_context(port=port, start=now)
     asyncio.run(load_demo_data(context))
 

@@ -1,6 +1,8 @@
+import logging
 import os
 from datetime import UTC, datetime, timedelta
 
+import structlog
 from pydantic import SecretStr
 
 from dev.databases import SERVER_DIRECTORY, get_database_url
@@ -21,6 +23,17 @@ class OffsetClock:
 
     def now(self) -> datetime:
         return datetime.now(UTC) + self._offset
+
+
+def configure_dev_logging() -> None:
+    """Print warnings and errors only, as plain text."""
+    structlog.configure(
+        processors=[
+            structlog.processors.format_exc_info,
+            structlog.dev.ConsoleRenderer(colors=False),
+        ],
+        wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING),
+    )
 
 
 def create_dev_context(*, port: int = 8000, start: datetime | None = None) -> AppContext:

@@ -1,5 +1,7 @@
 """The production entry point of the API: `python -m lanyuan.main`."""
 
+import gc
+
 import typer
 import uvicorn
 from fastapi import FastAPI
@@ -14,11 +16,16 @@ SHUTDOWN_TIMEOUT_SECONDS = 20
 # Longer than a reverse proxy's usual 60 s, so that the proxy closes idle connections first.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(create_context(load_production_settings(), SystemClock()))
+    app = create_app(create_context(load_production_settings(), SystemClock()))
+    # Keeps the garbage collector from rescanning the objects of imported modules and live requests.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app
 
 
 def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:

@@ -1,16 +1,15 @@
-import logging
 import os
 from datetime import UTC, datetime
 from uuid import uuid4
 
 import psycopg
 import pytest
-import structlog
 from httpx import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
 from sqlalchemy import event
 
 from dev.databases import build_database_url, create_database, drop_database, migrate_database
+from dev.environment import configure_dev_logging
 from lanyuan.app import create_app
 from lanyuan.core.context import AppContext
 from lanyuan.core.database import Database
@@ -26,7 +25,7 @@ hypothesis_settings.register_profile(
     "seeded", derandomize=True, database=None, deadline=None, max_examples=50
 )
 hypothesis_settings.load_profile("seeded")
-structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
+configure_dev_logging()
 
 
 @pytest.fixture(scope="session")

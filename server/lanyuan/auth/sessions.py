@@ -1,6 +1,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from functools import lru_cache
+from typing import Any
 from uuid import UUID, uuid4
 
 import jwt
@@ -10,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lanyuan.auth.models import AuthSession, Realm
 from lanyuan.core.audit import Actor
 from lanyuan.core.context import AppContext
+from lanyuan.core.database import AnySelect
 from lanyuan.core.error_codes import ErrorCode
 from lanyuan.core.errors import ForbiddenError, UnauthorizedError
 from lanyuan.users.models import StaffAccount, User
@@ -49,14 +51,14 @@ _READ_GROWER = (
         User.manager_email,
         User.permissions,
         User.app_access,
-        AuthSession.id,
-        AuthSession.expires_at,
+        AuthSession.id.label("session_id"),
+        AuthSession.expires_at.label("session_expires_at"),
     )
     .join_from(AuthSession, User)
     .where(_IS_VALID_SESSION, User.deleted_at.is_(None))
 )
 _READ_STAFF = (
-    select(StaffAccount.account, StaffAccount.id)
+    select(StaffAccount.account.label("name"), StaffAccount.id.label("staff_id"))
     .join_from(AuthSession, StaffAccount)
     .where(_IS_VALID_SESSION, StaffAccount.is_active)
 )
@@ -106,26 +108,25 @@ def check_app_access(app_access: bool) -> None:
         raise ForbiddenError(ErrorCode.APP_ACCESS_DISABLED, "App access is off for this account.")
 
 
-async def authenticate_grower(context: AppContext, *, token: str) -> Grower:
-    session_id = get_session_id(context, token=token, realm=Realm.GROWER)
-    async with context.database.autocommit_engine.connect() as connection:
-        parameters = {"session_id": session_id, "now": context.clock.now()}
-        row = (await connection.execute(_READ_GROWER, parameters)).first()
-    if row is None:
+async def _read_owner(
+    context: AppContext, token: str, realm: Realm, statement: AnySelect
+) -> dict[str, Any]:
+    session_id = get_session_id(context, token=token, realm=realm)
+    parameters = {"session_id": session_id, "now": context.clock.now()}
+    rows = await context.database.fetch_rows(statement, parameters)
+    if not rows:
         raise _build_token_error()
-    grower = Grower(*row)
+    return rows[0]
+
+
+async def authenticate_grower(context: AppContext, *, token: str) -> Grower:
+    grower = Grower(**await _read_owner(context, token, Realm.GROWER, _READ_GROWER))
     check_app_access(grower.app_access)
     return grower
 
 
 async def authenticate_staff(context: AppContext, *, token: str) -> Actor:
-    session_id = get_session_id(context, token=token, realm=Realm.STAFF)
-    async with context.database.autocommit_engine.connect() as connection:
-        parameters = {"session_id": session_id, "now": context.clock.now()}
-        row = (await connection.execute(_READ_STAFF, parameters)).first()
-    if row is None:
-        raise _build_token_error()
-    return Actor(name=row.account, staff_id=row.id)
+    return Actor(**await _read_owner(context, token, Realm.STAFF, _READ_STAFF))
 
 
 async def revoke_session(session: AsyncSession, *, session_id: UUID) -> None:

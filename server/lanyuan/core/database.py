@@ -1,10 +1,16 @@
-import select
+from collections.abc import Mapping
+from functools import lru_cache
 from typing import Any
 
+import psycopg
+from psycopg.rows import dict_row
 from pydantic_core import from_json, to_json
-from sqlalchemy import URL, event, make_url
-from sqlalchemy.exc import DisconnectionError
+from sqlalchemy import URL, Dialect, Select, event, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+
+from lanyuan.core.pool import FairPool, reject_closed_connection
+
+AnySelect = Select[*tuple[Any, ...]]
 
 CONNECT_TIMEOUT_SECONDS = 2
 POOL_TIMEOUT_SECONDS = 10
@@ -22,20 +28,10 @@ def parse_database_url(database_url: str) -> URL:
     return make_url(database_url).set(drivername="postgresql+psycopg")
 
 
-def _reject_closed_connection(connection: Any, _record: object, _proxy: object) -> None:
-    """Make the pool replace a connection that the server closed, as it does on a restart.
-
-    An idle connection is readable only then, so this replaces `pool_pre_ping` and its round trip.
-    """
-    poller = select.poll()
-    poller.register(connection.driver_connection.fileno(), select.POLLIN)
-    if poller.poll(0):
-        raise DisconnectionError
-
-
 def _create_engine(database_url: str, pool_size: int, **options: Any) -> AsyncEngine:
     engine = create_async_engine(
         parse_database_url(database_url),
+        poolclass=FairPool,
         pool_size=pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
@@ -45,8 +41,14 @@ def _create_engine(database_url: str, pool_size: int, **options: Any) -> AsyncEn
         connect_args=CONNECTION_OPTIONS,
         **options,
     )
-    event.listen(engine.sync_engine, "checkout", _reject_closed_connection)
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
     return engine
+
+
+@lru_cache(maxsize=512)
+def _compile_statement(statement: AnySelect, dialect: Dialect) -> tuple[str, dict[str, Any]]:
+    compiled = statement.compile(dialect=dialect)
+    return compiled.string, dict(compiled.params)
 
 
 class Database:
@@ -65,6 +67,29 @@ class Database:
         self.autocommit = async_sessionmaker(
             self.autocommit_engine, expire_on_commit=False, autoflush=False
         )
+
+    async def fetch_rows(
+        self, statement: AnySelect, parameters: Mapping[str, Any]
+    ) -> list[dict[str, Any]]:
+        """Read with about half the CPU time of a session, for the routes that are called most.
+
+        SQLAlchemy compiles `statement` once and the driver runs it, so the statement must be a
+        constant without `in_()`, and an enum column arrives as plain text.
+        """
+        sql, constants = _compile_statement(statement, self.autocommit_engine.dialect)
+        async with self.autocommit_engine.connect() as connection:
+            driver_connection: Any = (await connection.get_raw_connection()).driver_connection
+            cursor = driver_connection.cursor(row_factory=dict_row)
+            try:
+                await cursor.execute(sql, {**constants, **parameters})
+            except BaseException as error:
+                # The pool has not seen the failure, and must not reuse a broken connection.
+                await connection.invalidate()
+                if isinstance(error, psycopg.OperationalError):
+                    raise exc.OperationalError(sql, None, error) from error
+                raise
+            rows: list[dict[str, Any]] = await cursor.fetchall()
+            return rows
 
     async def close(self) -> None:
         await self.engine.dispose()

@@ -1,13 +1,15 @@
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Callable, Mapping, Sequence
+from collections.abc import Callable, Mapping
 from functools import lru_cache
 from types import GenericAlias
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import BigInteger, Label, Select, SQLColumnExpression, bindparam, tuple_
+from pydantic_core import to_json
+from sqlalchemy import BigInteger, Label, SQLColumnExpression, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from lanyuan.core.database import AnySelect, Database
 from lanyuan.core.error_codes import FieldCode
 from lanyuan.core.errors import InvalidFieldsError
 from lanyuan.core.schemas import Schema
@@ -15,7 +17,6 @@ from lanyuan.core.schemas import Schema
 MAX_PAGE_SIZE = 100
 
 ItemT = TypeVar("ItemT")
-AnySelect = Select[*tuple[Any, ...]]
 
 _CURSOR_VALUE_TYPES: dict[type, Any] = {
     int: Annotated[int, Field(gt=-(2**63), lt=2**63)],
@@ -48,8 +49,9 @@ class Keyset:
         position_type: Any = GenericAlias(tuple, value_types)
         self._adapter: TypeAdapter[tuple[Any, ...]] = TypeAdapter(position_type)
 
-    def encode_cursor(self, values: Sequence[Any]) -> str:
-        return urlsafe_b64encode(self._adapter.dump_json(tuple(values))).decode().rstrip("=")
+    def encode_cursor(self, row: Mapping[str, Any]) -> str:
+        position = [row[column.name] for column in self.columns]
+        return urlsafe_b64encode(to_json(position)).decode().rstrip("=")
 
     def decode_cursor(self, cursor: str) -> tuple[Any, ...]:
         try:
@@ -79,6 +81,13 @@ def _build_page_statement(statement: AnySelect, keyset: Keyset, has_cursor: bool
     )
 
 
+def _build_page_parameters(keyset: Keyset, query: PageQuery) -> dict[str, Any]:
+    """One row beyond the page shows whether there is a next page."""
+    position = keyset.decode_cursor(query.cursor) if query.cursor else ()
+    bounds = {f"after_{index}": value for index, value in enumerate(position)}
+    return {**bounds, "row_limit": query.limit + 1}
+
+
 async def fetch_page(
     session: AsyncSession,
     statement: AnySelect,
@@ -92,14 +101,28 @@ async def fetch_page(
 
     A statement that is built once and takes its values from `parameters` is the fastest.
     """
-    values = {**(parameters or {}), "row_limit": query.limit + 1}
-    if query.cursor:
-        position = keyset.decode_cursor(query.cursor)
-        values.update({f"after_{index}": value for index, value in enumerate(position)})
     page_statement = _build_page_statement(statement, keyset, bool(query.cursor))
+    values = {**(parameters or {}), **_build_page_parameters(keyset, query)}
     rows = (await session.execute(page_statement, values)).all()
     next_cursor = None
     if len(rows) > query.limit:
-        rows = rows[: query.limit]
-        next_cursor = keyset.encode_cursor(rows[-1][-len(keyset.columns) :])
-    return Page(items=[convert(row) for row in rows], next_cursor=next_cursor)
+        next_cursor = keyset.encode_cursor(rows[query.limit - 1]._asdict())
+    return Page(items=[convert(row) for row in rows[: query.limit]], next_cursor=next_cursor)
+
+
+async def fetch_page_directly(
+    database: Database,
+    statement: AnySelect,
+    *,
+    keyset: Keyset,
+    query: PageQuery,
+    page_type: type[Page[ItemT]],
+    parameters: Mapping[str, Any],
+) -> Page[ItemT]:
+    """`fetch_page` through `Database.fetch_rows`, for columns that match the item's fields."""
+    page_statement = _build_page_statement(statement, keyset, bool(query.cursor))
+    values = {**parameters, **_build_page_parameters(keyset, query)}
+    rows = await database.fetch_rows(page_statement, values)
+    next_cursor = keyset.encode_cursor(rows[query.limit - 1]) if len(rows) > query.limit else None
+    page = {"items": rows[: query.limit], "next_cursor": next_cursor}
+    return page_type.model_validate(page, by_alias=False, by_name=True)

@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query
 
 from lanyuan.auth.dependencies import ShopGrower
-from lanyuan.core.dependencies import Autocommit, IdempotencyKey, Now, Transaction
+from lanyuan.core.dependencies import Autocommit, Context, IdempotencyKey, Now, Transaction
 from lanyuan.core.error_responses import declare_errors
 from lanyuan.core.fields import Id
 from lanyuan.core.pagination import Page
@@ -20,10 +20,10 @@ router = APIRouter(prefix="/requests", tags=["requests"])
 
 @router.get("")
 async def list_requests(
-    query: Annotated[RequestQuery, Query()], grower: ShopGrower, session: Autocommit
+    query: Annotated[RequestQuery, Query()], grower: ShopGrower, context: Context
 ) -> Page[RequestRead]:
     """Newest first."""
-    return await service.list_requests(session, user_id=grower.id, query=query)
+    return await service.list_requests(context.database, user_id=grower.id, query=query)
 
 
 @router.post("", status_code=201, responses=declare_errors(409, model=RequestConflictBody))

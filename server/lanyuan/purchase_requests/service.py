@@ -6,11 +6,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.addresses.models import Address
 from lanyuan.core.audit import Actor, record_audit
+from lanyuan.core.database import Database
 from lanyuan.core.error_codes import FieldCode
 from lanyuan.core.errors import IllegalTransitionError, InvalidFieldsError, NotFoundError
 from lanyuan.core.history import build_event
 from lanyuan.core.idempotency import run_idempotently
-from lanyuan.core.pagination import Keyset, Page, fetch_page
+from lanyuan.core.pagination import Keyset, Page, fetch_page_directly
 from lanyuan.jobs.models import JobKind
 from lanyuan.jobs.service import enqueue_job
 from lanyuan.notifications.models import RecordKind
@@ -55,14 +56,14 @@ class OrderReference:
 
 
 async def list_requests(
-    session: AsyncSession, *, user_id: int, query: RequestQuery
+    database: Database, *, user_id: int, query: RequestQuery
 ) -> Page[RequestRead]:
-    return await fetch_page(
-        session,
+    return await fetch_page_directly(
+        database,
         _READ_REQUESTS_IN_STATUS if query.status else _READ_REQUESTS,
         keyset=_KEYSET,
         query=query,
-        convert=RequestRead.model_validate,
+        page_type=Page[RequestRead],
         parameters={"user_id": user_id, "status": query.status},
     )
 

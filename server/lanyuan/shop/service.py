@@ -9,7 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.catalogue.models import Series, Spec, Variety
 from lanyuan.core.clock import get_month
-from lanyuan.core.pagination import AnySelect, Keyset, Page, fetch_page
+from lanyuan.core.database import AnySelect, Database
+from lanyuan.core.pagination import Keyset, Page, fetch_page_directly
 from lanyuan.core.search import build_contains_pattern
 from lanyuan.media.urls import build_thumbnail_url_column
 from lanyuan.shop.models import Binding
@@ -79,17 +80,17 @@ def _build_parameters(user_id: int, now: datetime) -> dict[str, Any]:
 
 
 async def list_items(
-    session: AsyncSession, *, user_id: int, query: ShopQuery, now: datetime
+    database: Database, *, user_id: int, query: ShopQuery, now: datetime
 ) -> Page[ShopItem]:
     filters = {name: value for name in _FILTERS if (value := getattr(query, name))}
     if query.q:
         filters["q"] = build_contains_pattern(query.q)
-    return await fetch_page(
-        session,
+    return await fetch_page_directly(
+        database,
         _build_items_statement(*filters),
         keyset=_KEYSET,
         query=query,
-        convert=ShopItem.model_validate,
+        page_type=Page[ShopItem],
         parameters=_build_parameters(user_id, now) | filters,
     )
 

@@ -13,7 +13,9 @@ KEYSET = Keyset(User.display_name, User.id)
 
 @given(st.text(st.characters(codec="utf-8", min_codepoint=1)), st.integers(1, 2**63 - 1))
 def test_cursor_round_trips(name, user_id):
-    assert KEYSET.decode_cursor(KEYSET.encode_cursor([name, user_id])) == (name, user_id)
+    cursor = KEYSET.encode_cursor({"cursor_0": name, "cursor_1": user_id})
+
+    assert KEYSET.decode_cursor(cursor) == (name, user_id)
 
 
 @given(st.text(max_size=8))
