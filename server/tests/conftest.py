@@ -6,7 +6,6 @@ import psycopg
 import pytest
 from httpx import ASGITransport, AsyncClient
 from hypothesis import settings as hypothesis_settings
-from sqlalchemy import event
 
 from dev.databases import build_database_url, create_database, drop_database, migrate_database
 from dev.environment import configure_dev_logging
@@ -144,16 +143,20 @@ async def staff_client(connect, factory):
 
 
 @pytest.fixture
-def statements(database):
-    """The SQL statements that have run. Call `clear()` before the action under test."""
-    recorded = []
+async def statements(database, monkeypatch):
+    """The SQL statements that the driver has run. Call `clear()` before the action under test."""
+    # An engine's first connection runs queries of its own.
+    async with database.engine.connect(), database.autocommit_engine.connect():
+        recorded = []
 
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        recorded.append(statement)
+    def add_recording(method):
+        def record_and_run(cursor, statement, *arguments, **options):
+            recorded.append(statement)
+            return method(cursor, statement, *arguments, **options)
 
-    engines = [database.engine.sync_engine, database.autocommit_engine.sync_engine]
-    for engine in engines:
-        event.listen(engine, "before_cursor_execute", record_statement)
-    yield recorded
-    for engine in engines:
-        event.remove(engine, "before_cursor_execute", record_statement)
+        return record_and_run
+
+    for name in ("execute", "executemany"):
+        method = getattr(psycopg.AsyncCursor, name)
+        monkeypatch.setattr(psycopg.AsyncCursor, name, add_recording(method))
+    return recorded

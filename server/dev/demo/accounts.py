@@ -41,9 +41,8 @@ class DemoGrower(NamedTuple):
 
 OFFERS = (
     Offer("Crimson Festival 红韵", Size.MEDIUM, 1250),
-    Offer("Velvet Night 墨绒", Size.MEDIUM, 1480, (7, 8)),
+    Offer("Velvet Night 墨绒", Size.MEDIUM, 1480),
     Offer("Spring Blush 春晓", Size.MEDIUM, 960, (1, 2, 3), min_qty=200, qty_multiple=50),
-    Offer("Spring Blush 春晓", Size.LARGE, 1850, (2, 3), min_qty=100, qty_multiple=20),
     Offer("Snow Ruby 雪中红", Size.MEDIUM, 800, (2, 3)),
     Offer("Moon Gate 月门", Size.SMALL, 4200, (3, 4, 5), min_qty=20, qty_multiple=10),
     Offer("Moon Gate 月门", Size.MEDIUM, 880),
@@ -59,11 +58,12 @@ OFFERS = (
     Offer("Golden Harvest 金穗", Size.MEDIUM, 990, (1, 2, 3, 4)),
     Offer("Golden Harvest 金穗", Size.LARGE, 1980),
     Offer("Sunset Silk 霞锦", Size.MEDIUM, 1120),
+    Offer("Sunset Silk 霞锦", Size.LARGE, 1850, (2, 3), min_qty=100, qty_multiple=20),
     Offer("Coral Bay 珊瑚湾", Size.MEDIUM, 760, (1, 2, 3), min_qty=200, qty_multiple=50),
     Offer("Candy Stripe 彩丝", Size.MEDIUM, 1180),
     Offer("Candy Stripe 彩丝", Size.LARGE, 2150),
     Offer("Morning Rouge 胭脂", Size.MEDIUM, 940),
-    Offer("Ivory Pearl 象牙珠", Size.MEDIUM, 1020, (3, 4, 5)),
+    Offer("Ivory Pearl 象牙珠", Size.MEDIUM, 1020, (7, 8)),
 )
 GROWERS = (
     DemoGrower(
