@@ -1,6 +1,6 @@
 import { makeStyles } from '@rneui/themed';
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { layout } from '../styles/layout';
@@ -25,6 +25,8 @@ export function showToast(content: ToastContent): void {
   Toast.show({
     type: 'message',
     props: content,
+    // The library avoids the keyboard on iOS only.
+    position: Keyboard.isVisible() ? 'top' : 'bottom',
     visibilityTime: isLong ? LONG_DURATION_MS : SHORT_DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(content.message);
@@ -76,6 +78,7 @@ export function ToastHost(): ReactElement {
       config={toastRenderers}
       type="message"
       position="bottom"
+      topOffset={insets.top + spacing.sm}
       bottomOffset={insets.bottom + BOTTOM_OFFSET}
     />
   );

@@ -53,7 +53,7 @@ export function TabBar({
               style={styles.tab}
               testID={`tab-${id}`}
             >
-              <View>
+              <View style={styles.icon}>
                 <Icon
                   name={isSelected ? icon : `${icon}-outline`}
                   size={24}
@@ -93,7 +93,8 @@ const useStyles = makeStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
-    paddingTop: 4,
+    paddingTop: 6,
   },
+  icon: { paddingHorizontal: 8 },
   label: { fontFamily: fonts.heading, fontSize: 11 },
 }));

@@ -8,7 +8,8 @@ interface ScreenLayoutProps {
 
 /** Screens draw their own headers, and each passes the guard. */
 export const stackOptions = {
-  screenOptions: { headerShown: false },
+  // A full-screen back swipe on iOS would compete with label dragging and the gallery.
+  screenOptions: { headerShown: false, fullScreenGestureEnabled: false },
   screenLayout: ({ route, children }: ScreenLayoutProps): ReactElement => (
     <RouteGuard routeName={route.name}>{children}</RouteGuard>
   ),

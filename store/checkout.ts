@@ -13,6 +13,7 @@ import {
   submissionStarted,
   type PendingSubmission,
 } from './cart';
+import { selectUserId } from './session';
 import { saveSlice } from './storageStatus';
 import type { AppThunk } from './types';
 
@@ -56,7 +57,7 @@ const sendSubmission =
     userId: string,
     { idempotencyKey, body }: PendingSubmission,
   ): AppThunk<Promise<SubmissionOutcome>> =>
-  async dispatch => {
+  async (dispatch, getState) => {
     const result = await dispatch(
       orderingApi.endpoints.submitRequest.initiate(
         { 'Idempotency-Key': idempotencyKey, requestCreate: body },
@@ -66,13 +67,16 @@ const sendSubmission =
     if (result.data) {
       const request = result.data;
       dispatch(submissionSettled({ userId, idempotencyKey, wasCreated: true }));
-      await dispatch(
-        orderingApi.util.upsertQueryData(
-          'getRequest',
-          { requestId: request.id },
-          request,
-        ),
-      );
+      // The cache belongs to whoever is signed in by now.
+      if (selectUserId(getState()) === userId) {
+        await dispatch(
+          orderingApi.util.upsertQueryData(
+            'getRequest',
+            { requestId: request.id },
+            request,
+          ),
+        );
+      }
       return { kind: 'created', request };
     }
 

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { ScrollContent } from '../layout/ScrollContent';
 import { QueryFallback, StaleDataNotice } from './QueryFallback';
-import type { QueryState } from './queryState';
+import { isNotFound, type QueryState } from './queryState';
 
 interface QueryContentProps<Data> {
   query: QueryState<Data>;
@@ -17,7 +17,7 @@ export function QueryContent<Data>({
   children,
 }: QueryContentProps<Data>): ReactElement {
   const refreshControl = useRefreshControl(query.refetch);
-  if (query.currentData === undefined) {
+  if (query.currentData === undefined || isNotFound(query)) {
     return <QueryFallback query={query} skeleton={skeleton} />;
   }
   return (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useErrorText } from '../../hooks/useErrorText';
@@ -6,7 +7,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { Button } from '../Button';
 import { ScrollContent } from '../layout/ScrollContent';
 import { Notice } from '../Notice';
-import type { QueryState } from './queryState';
+import { isNotFound, type QueryState } from './queryState';
 import { LoadingRegion } from './skeletons';
 import { StateMessage } from './StateMessage';
 
@@ -21,10 +22,29 @@ export function QueryFallback({
   skeleton,
 }: QueryFallbackProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const getErrorText = useErrorText();
   const isOffline = useIsOffline();
   if (!query.isError || query.isFetching) {
     return <LoadingRegion>{skeleton}</LoadingRegion>;
+  }
+  if (isNotFound(query)) {
+    return (
+      <ScrollContent>
+        <StateMessage
+          icon="help-circle-outline"
+          tone="neutral"
+          title={t('states.notFoundTitle')}
+          message={t('states.notFoundMessage')}
+          action={{
+            title: t('common.back'),
+            variant: 'secondary',
+            onPress: navigation.goBack,
+          }}
+          testID="error-state"
+        />
+      </ScrollContent>
+    );
   }
   const action = {
     title: t('common.retry'),

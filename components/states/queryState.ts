@@ -1,3 +1,4 @@
+import { toApiError } from '../../services/api/errors';
 import type { Page } from '../../services/api/paging';
 
 /** The members of an RTK Query hook's result that the shared states read. */
@@ -17,4 +18,8 @@ export interface PagedQueryState<Item> extends QueryState<{
   isFetchingNextPage: boolean;
   isFetchNextPageError: boolean;
   fetchNextPage(): unknown;
+}
+
+export function isNotFound({ error }: QueryState<unknown>): boolean {
+  return toApiError(error).code === 'notFound';
 }

@@ -41,7 +41,9 @@ export function useSignIn(account: string): SignIn {
     }
     const error = toApiError(result.error);
     const lockDeadlineMs =
-      error.code === 'signInLocked' ? getRetryDeadline(error) : undefined;
+      error.retryAfterSeconds && error.code === 'signInLocked'
+        ? Date.now() + error.retryAfterSeconds * 1000
+        : undefined;
     setLastFailure({ account: credentials.account, error, lockDeadlineMs });
     return error;
   };
@@ -51,8 +53,4 @@ export function useSignIn(account: string): SignIn {
     lockSeconds,
     error: failure?.lockDeadlineMs === undefined ? failure?.error : undefined,
   };
-}
-
-function getRetryDeadline(error: ApiError): number | undefined {
-  return error.body?.retryAt ? Date.parse(error.body.retryAt) : undefined;
 }

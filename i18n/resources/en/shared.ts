@@ -55,6 +55,8 @@ export const shared = {
     noMatchTitle: 'Nothing matches',
     noMatchMessage: 'Try a different search or filter.',
     showAll: 'Show everything',
+    notFoundTitle: 'Not found',
+    notFoundMessage: 'It may have been removed, or belong to another account.',
     errorTitle: 'This could not be loaded',
     offlineTitle: 'No connection',
     offlineMessage:

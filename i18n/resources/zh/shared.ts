@@ -52,6 +52,8 @@ export const shared: ChineseResource<typeof english> = {
     noMatchTitle: '没有符合条件的结果',
     noMatchMessage: '换个关键词或筛选条件试试。',
     showAll: '查看全部',
+    notFoundTitle: '未找到',
+    notFoundMessage: '该内容可能已删除，或属于其他账号。',
     errorTitle: '加载失败',
     offlineTitle: '网络未连接',
     offlineMessage: '手机上还没有保存此页面，联网后会自动加载。',

@@ -4,21 +4,18 @@ import {
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Amount } from '../../../components/Amount';
 import { AppText } from '../../../components/AppText';
 import { Card, RowCard } from '../../../components/Card';
 import { BackHeader } from '../../../components/layout/headers';
 import { Screen } from '../../../components/layout/Screen';
 import { LineItemRow } from '../../../components/LineItemRow';
 import { MenuRow } from '../../../components/MenuRow';
+import { PurchaseTotalCard } from '../../../components/purchaseCards';
 import { SectionTitle } from '../../../components/SectionTitle';
 import { QueryContent } from '../../../components/states/QueryContent';
 import { SkeletonCards } from '../../../components/states/skeletons';
-import { useFormatters } from '../../../hooks/useFormatters';
+import { useHasPermission } from '../../../hooks/useHasPermission';
 import type { RequestRead } from '../../../services/api/generated';
-import { useAppSelector } from '../../../store/hooks';
-import { selectHasPermission } from '../../../store/session';
 import { layout } from '../../../styles/layout';
 import { AddressSummary } from '../../addresses/AddressSummary';
 import { RequestActions } from './RequestActions';
@@ -64,32 +61,15 @@ export function RequestScreen({
 function RequestDetails({ request }: { request: RequestRead }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMonth, formatQuantities } = useFormatters();
-  const canViewOrders = useAppSelector(state =>
-    selectHasPermission(state, 'orders'),
-  );
+  const canViewOrders = useHasPermission('orders');
   const { orderId } = request;
   return (
     <>
-      <Card style={layout.tightStack}>
-        <View style={layout.spread}>
-          <AppText variant="caption" color="muted">
-            {t('ordering.total')}
-          </AppText>
-          <RequestStatusChip status={request.status} />
-        </View>
-        <Amount
-          fen={request.totalFen}
-          variant="display"
-          testID="request-total"
-        />
-        <AppText variant="caption" color="muted">
-          {t('ordering.requests.summary', {
-            quantity: formatQuantities(request.lines),
-            month: formatMonth(request.arrivalMonth),
-          })}
-        </AppText>
-      </Card>
+      <PurchaseTotalCard
+        purchase={request}
+        statusChip={<RequestStatusChip status={request.status} />}
+        testID="request-total"
+      />
       {orderId && canViewOrders ? (
         <RowCard>
           <MenuRow

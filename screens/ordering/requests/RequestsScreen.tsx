@@ -1,14 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FilterBar } from '../../../components/ChipBar';
-import { BackHeader } from '../../../components/layout/headers';
-import { Screen } from '../../../components/layout/Screen';
-import { PagedList } from '../../../components/states/PagedList';
+import { FilteredListScreen } from '../../../components/layout/FilteredListScreen';
 import { SkeletonCards } from '../../../components/states/skeletons';
-import {
-  NoMatchMessage,
-  StateMessage,
-} from '../../../components/states/StateMessage';
+import { StateMessage } from '../../../components/states/StateMessage';
 import { useRequestPagesInfiniteQuery } from '../../../services/api/endpoints/ordering';
 import type { RequestStatus } from '../../../services/api/generated';
 import { useOpenShop } from '../useOpenShop';
@@ -25,37 +19,22 @@ export function RequestsScreen(): ReactElement {
     label: t(`ordering.requestStatus.${value}`),
   }));
   return (
-    <Screen
-      header={<BackHeader title={t('ordering.requests.title')} />}
-      toolbar={
-        <FilterBar<RequestStatus>
-          options={options}
-          value={status}
-          onChange={setStatus}
+    <FilteredListScreen
+      title={t('ordering.requests.title')}
+      filter={{ options, value: status, onChange: setStatus }}
+      query={query}
+      renderItem={({ item }) => <RequestCard request={item} />}
+      skeleton={<SkeletonCards imageSize={48} lineCount={3} />}
+      empty={
+        <StateMessage
+          icon="document-text-outline"
+          title={t('ordering.requests.emptyTitle')}
+          message={t('ordering.requests.emptyMessage')}
+          action={{ title: t('ordering.openShop'), onPress: openShop }}
+          testID="requests-empty"
         />
       }
-      savedAt={query.fulfilledTimeStamp}
       testID="requests-screen"
-    >
-      <PagedList
-        query={query}
-        renderItem={({ item }) => <RequestCard request={item} />}
-        keyExtractor={request => request.id}
-        skeleton={<SkeletonCards imageSize={48} lineCount={3} />}
-        empty={
-          status ? (
-            <NoMatchMessage onClear={() => setStatus(undefined)} />
-          ) : (
-            <StateMessage
-              icon="document-text-outline"
-              title={t('ordering.requests.emptyTitle')}
-              message={t('ordering.requests.emptyMessage')}
-              action={{ title: t('ordering.openShop'), onPress: openShop }}
-              testID="requests-empty"
-            />
-          )
-        }
-      />
-    </Screen>
+    />
   );
 }

@@ -104,6 +104,8 @@ export function ShopScreen({ route }: ShopScreenProps): ReactElement {
       testID="shop-screen"
     >
       <PagedList
+        // New conditions start at the top.
+        key={JSON.stringify(conditions)}
         query={query}
         renderItem={renderItem}
         keyExtractor={item => item.specId}
