@@ -26,6 +26,8 @@ from lanyuan.users.models import Permission
 from lanyuan.users.schemas import AccountName, NewPassword, UserRead
 
 MAX_BINDING_MONTHS = 36
+# Leaves room for repeats.
+MAX_PERMISSION_ITEMS = 20
 
 
 def _sort_permissions(permissions: list[Permission]) -> list[Permission]:
@@ -36,7 +38,9 @@ def _sort_months(months: list[str]) -> list[str]:
     return sorted(set(months))
 
 
-Permissions = Annotated[list[Permission], AfterValidator(_sort_permissions)]
+Permissions = Annotated[
+    list[Permission], Field(max_length=MAX_PERMISSION_ITEMS), AfterValidator(_sort_permissions)
+]
 Months = Annotated[list[Month], Field(max_length=MAX_BINDING_MONTHS), AfterValidator(_sort_months)]
 # Free text, because a manager's number may be a landline with an extension.
 ManagerPhone = Annotated[str, limit_text(32)]

@@ -84,14 +84,21 @@ def test_formula_without_a_result_is_not_read_as_empty():
 @pytest.mark.parametrize(
     ("sheet_xml", "expected_message"),
     [
-        (b" " * 5_000_000, "decompresses to"),
+        (b"<a>" * 5_000_001, "over 5,000,000 XML tags"),
         (b"<worksheet", "not a readable XLSX"),
         (b'<!DOCTYPE a [<!ENTITY b "c">]><a>&b;</a>', "not a readable XLSX"),
     ],
-    ids=["bomb", "truncated", "entity"],
+    ids=["tags", "truncated", "entity"],
 )
 def test_damaged_workbook_is_refused(sheet_xml, expected_message):
     content = save_workbook(build_workbook([HEADER]))
 
     with pytest.raises(InvalidFileError, match=expected_message):
         open_rows(replace_member(content, "xl/worksheets/sheet1.xml", sheet_xml), COLUMNS)
+
+
+def test_workbook_that_decompresses_past_the_limit_is_refused():
+    content = save_workbook(build_workbook([HEADER]))
+
+    with pytest.raises(InvalidFileError, match="decompresses to"):
+        open_rows(replace_member(content, "xl/styles.xml", bytes(100_000_000)), COLUMNS)

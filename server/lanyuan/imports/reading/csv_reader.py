@@ -8,6 +8,7 @@ from collections.abc import Iterator, Sequence
 from contextlib import suppress
 from enum import StrEnum
 from functools import partial
+from itertools import islice
 from typing import BinaryIO, TextIO
 
 from lanyuan.imports.issues import InvalidFileError
@@ -21,7 +22,7 @@ from lanyuan.imports.reading.columns import (
 )
 
 DELIMITERS = (",", ";", "\t")
-MAX_LINE_LENGTH = 100_000
+MAX_ROW_LENGTH = 100_000
 READ_SIZE = 1024 * 1024
 CHINESE_TEXT_OR_BOM = re.compile("[\u4e00-\u9fff\ufeff]")
 UNDECODABLE_TEXT = re.compile("[\udc80-\udcff]")
@@ -41,45 +42,59 @@ def read_csv_table(file: BinaryIO, columns: Sequence[Column], encoding: Encoding
     headers: dict[str, Header] = {}
     for delimiter in DELIMITERS:
         with suppress(csv.Error):
-            reader = csv.reader(_read_lines(text_file), delimiter=delimiter, skipinitialspace=True)
-            if candidate := find_header(enumerate(reader, start=1), columns):
+            if candidate := find_header(RowReader(text_file, delimiter).read_rows(), columns):
                 headers[delimiter] = candidate
     delimiter = max(headers, key=lambda key: len(headers[key].columns_by_index), default=",")
     header = check_header(headers.get(delimiter), columns)
-    return Table(header, _read_rows(text_file, delimiter, header.row_number))
+    return Table(header, RowReader(text_file, delimiter).read_rows_below(header))
 
 
-def _read_rows(text_file: TextIO, delimiter: str, header_row_number: int) -> Iterator[NumberedRow]:
-    lines = _read_lines(text_file)
-    # A title may hold stray quotes, so only the rows below the header are parsed strictly.
-    title_reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True)
-    for _ in range(header_row_number):
-        next(title_reader)
+class RowReader:
+    """One pass over a file. It bounds each row, which may span lines, before `csv` stores it."""
 
-    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
-    row_number = header_row_number
-    try:
-        for row_number, cells in enumerate(reader, start=header_row_number + 1):
-            yield row_number, cells
-    except csv.Error as error:
-        message = f"malformed CSV ({error}); check this row's quotation marks"
-        raise InvalidFileError(message, row=row_number + 1) from error
+    def __init__(self, text_file: TextIO, delimiter: str) -> None:
+        self._delimiter = delimiter
+        self._lines = self._read_lines(text_file)
+        self._row_number = 1
+        self._row_length = 0
 
+    def read_rows(self, *, strict: bool = False) -> Iterator[NumberedRow]:
+        reader = csv.reader(
+            self._lines, delimiter=self._delimiter, skipinitialspace=True, strict=strict
+        )
+        for cells in reader:
+            self._row_number += 1
+            self._row_length = 0
+            yield self._row_number - 1, cells
 
-def _read_lines(text_file: TextIO) -> Iterator[str]:
-    text_file.seek(0)
-    read_line = partial(text_file.readline, MAX_LINE_LENGTH + 1)
-    for line_number, line in enumerate(iter(read_line, ""), start=1):
+    def read_rows_below(self, header: Header) -> Iterator[NumberedRow]:
+        # A title may hold stray quotes, so only the rows below the header are parsed strictly.
+        list(islice(self.read_rows(), header.row_number))
+        try:
+            yield from self.read_rows(strict=True)
+        except csv.Error as error:
+            message = f"malformed CSV ({error}); check this row's quotation marks"
+            raise InvalidFileError(message, row=self._row_number) from error
+
+    def _read_lines(self, text_file: TextIO) -> Iterator[str]:
+        text_file.seek(0)
+        while line := text_file.readline(MAX_ROW_LENGTH + 1):
+            self._row_length += len(line)
+            if problem := self._find_problem(line, text_file.encoding):
+                raise InvalidFileError(problem, row=self._row_number)
+            yield line.removeprefix("\ufeff")
+
+    def _find_problem(self, line: str, encoding: str) -> str | None:
         if UNDECODABLE_TEXT.search(line):
-            raise InvalidFileError(
-                f"line {line_number} is not {text_file.encoding} text; set the option encoding to "
-                "utf-8 or, for CSV from Chinese Excel or WPS, gb18030, or save the file as XLSX"
+            return (
+                f"the file is not {encoding} text; set the option encoding to utf-8 or, for CSV "
+                "from Chinese Excel or WPS, gb18030, or save the file as XLSX"
             )
         if "\x00" in line:
-            raise InvalidFileError(f"line {line_number} has a NUL character, so it is not CSV text")
-        if len(line) > MAX_LINE_LENGTH:
-            raise InvalidFileError(f"line {line_number} exceeds {MAX_LINE_LENGTH:,} characters")
-        yield line.removeprefix("\ufeff")
+            return "the row has a NUL character, so the file is not CSV text"
+        if self._row_length > MAX_ROW_LENGTH:
+            return f"the row exceeds {MAX_ROW_LENGTH:,} characters; check its quotation marks"
+        return None
 
 
 def _is_chinese_utf_8(file: BinaryIO) -> bool:

@@ -4,7 +4,6 @@ from typing import BinaryIO
 from lanyuan.imports.issues import InvalidFileError
 from lanyuan.imports.reading.columns import Column, Table
 from lanyuan.imports.reading.csv_reader import Encoding, read_csv_table
-from lanyuan.imports.reading.xlsx_reader import read_xlsx_table
 
 ZIP_SIGNATURE = b"PK\x03\x04"
 COMPOUND_FILE_SIGNATURE = b"\xd0\xcf\x11\xe0"
@@ -15,6 +14,9 @@ def read_table(file: BinaryIO, columns: Sequence[Column], encoding: Encoding) ->
     file.seek(0)
     signature = file.read(len(ZIP_SIGNATURE))
     if signature == ZIP_SIGNATURE:
+        # Imported here, so that the API process does not hold openpyxl in memory.
+        from lanyuan.imports.reading.xlsx_reader import read_xlsx_table
+
         return read_xlsx_table(file, columns)
     if signature == COMPOUND_FILE_SIGNATURE:
         raise InvalidFileError(

@@ -1,9 +1,7 @@
 """Streams the table of an XLSX workbook, with every cell as text."""
 
-import os
 import re
 import warnings
-import zipfile
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from datetime import datetime
@@ -21,11 +19,9 @@ from lanyuan.imports.reading.columns import (
     find_header,
     find_missing_columns,
 )
+from lanyuan.imports.reading.xlsx_limits import check_archive_size
 from lanyuan.imports.reading.xlsx_merged_cells import fill_merged_cells, read_merged_ranges
 
-MAX_UNCOMPRESSED_BYTES = 100_000_000
-# Real workbooks stay below 30.
-MAX_COMPRESSION_RATIO = 100
 MAX_ROW_COUNT = 1_048_576
 MAX_COLUMN_COUNT = 100
 EXCEL_SIGNIFICANT_DIGITS = 15
@@ -37,7 +33,7 @@ def read_xlsx_table(file: BinaryIO, columns: Sequence[Column]) -> Table:
     # openpyxl warns about features that it would lose on saving, such as WPS extensions.
     warnings.filterwarnings("ignore", module="openpyxl")
     with _translate_workbook_errors():
-        _check_uncompressed_size(file)
+        check_archive_size(file)
         reader = ExcelReader(file, read_only=True, data_only=True, keep_links=False)
         reader.read()
         headers = {
@@ -60,18 +56,6 @@ def read_xlsx_table(file: BinaryIO, columns: Sequence[Column]) -> Table:
     all_rows = _read_rows(reader.wb[title], len(header.cells))
     rows = islice(all_rows, header.row_number, None)
     return Table(header, fill_merged_cells(rows, merged_ranges))
-
-
-def _check_uncompressed_size(file: BinaryIO) -> None:
-    with zipfile.ZipFile(file) as archive:
-        byte_count = sum(member.file_size for member in archive.infolist())
-    limit = min(MAX_UNCOMPRESSED_BYTES, MAX_COMPRESSION_RATIO * file.seek(0, os.SEEK_END))
-    if byte_count > limit:
-        raise InvalidFileError(
-            f"the workbook decompresses to {byte_count:,} bytes; the limit is "
-            f"{MAX_UNCOMPRESSED_BYTES:,} and {MAX_COMPRESSION_RATIO} times the file's size; "
-            "save the sheet as CSV"
-        )
 
 
 def _read_rows(sheet: Any, column_count: int) -> Iterator[NumberedRow]:
