@@ -36,5 +36,6 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 0 },
   ],
 });

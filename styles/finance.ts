@@ -35,5 +35,7 @@ export const useFinanceStyles = makeStyles(({ colors }) => ({
     borderBottomRightRadius: radii.card,
   },
   entryContent: { paddingVertical: spacing.md },
+  // Stays at the right edge when it wraps to a line of its own.
+  entryAmount: { marginLeft: 'auto' },
   entryDivider: { borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -5,7 +5,7 @@ export const useProfileStyles = makeStyles({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 10,
+    gap: spacing.md,
     paddingVertical: spacing.xs,
   },
   visitorCard: { alignItems: 'center', paddingTop: spacing.xl },

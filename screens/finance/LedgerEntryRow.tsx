@@ -28,6 +28,7 @@ interface EntryContentProps {
 
 function EntryContent({ entry, isLink }: EntryContentProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useFinanceStyles();
   const { formatDay } = useFormatters();
   const { amountFen, escrowDeltaFen, orderNumber } = entry;
   const kind =
@@ -53,12 +54,17 @@ function EntryContent({ entry, isLink }: EntryContentProps): ReactElement {
               : kindText}
           </AppText>
           {isEscrowMove ? (
-            <Amount fen={Math.abs(escrowDeltaFen)} color="muted" />
+            <Amount
+              fen={Math.abs(escrowDeltaFen)}
+              color="muted"
+              style={styles.entryAmount}
+            />
           ) : (
             <Amount
               fen={amountFen}
               signed
               color={amountFen > 0 ? 'success' : 'text'}
+              style={styles.entryAmount}
             />
           )}
         </View>

@@ -39,7 +39,7 @@ function PaymentRow({
           </AppText>
         ) : null}
       </View>
-      <Amount fen={fen} color={color} />
+      <Amount fen={fen} color={color} style={styles.paymentAmount} />
     </View>
   );
 }

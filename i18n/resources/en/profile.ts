@@ -2,7 +2,7 @@ export const profile = {
   role: 'Franchised grower',
   settings: 'Settings',
   notifications: 'Notifications',
-  unreadNotifications: 'Notifications, {{count}} unread',
+  unread: '{{count}} unread',
   requests: 'My requests',
   addresses: 'Addresses',
   labels: 'Label printing',
@@ -16,6 +16,7 @@ export const profile = {
   paymentsDue_other: '{{count}} payments due',
   growing: '{{count}} growing',
   accessDisabledTitle: 'App access is turned off',
+  summaryFailedTitle: 'Your figures could not be loaded',
   signIn: 'Sign in',
   visitorTitle: 'Already a Lanyuan grower?',
   visitorMessage:
