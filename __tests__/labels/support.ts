@@ -7,7 +7,7 @@ import { createPrintJob } from '../../domain/labels/job';
 import { DEFAULT_PRINTER_SETTINGS } from '../../domain/labels/printerSettings';
 import { PrinterSession } from '../../services/printing/printerSession';
 
-export const PROPERTY_OPTIONS = { seed: 20270110, numRuns: 60 };
+export const PROPERTY_OPTIONS = { numRuns: 60 };
 
 export const FIELDS = {
   productionNo: 'P2701-0412',

@@ -47,7 +47,7 @@ export function LabelCanvas({
         role="group"
         aria-label={t('labels.layout.canvas')}
         style={[styles.paper, paperSize]}
-        testID="label-paper"
+        testID="label-canvas"
       >
         <Svg
           aria-hidden
