@@ -20,8 +20,12 @@ const getPrintedHex = printer => printer.labels.map(l => toHex(l.bitmap.data));
 const getExpectedHex = (draft = buildDraft()) =>
   toHex(rasterizeLabel(layoutLabel(draft, getFont())).data);
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 describe.each([true, false])(
   'with acknowledgesWrites %s',

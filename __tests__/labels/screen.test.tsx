@@ -34,12 +34,20 @@ async function renderLabels({ params, phone } = {}) {
 const typeMedium = text =>
   act(async () => fireEvent.changeText(screen.getByLabelText('Medium'), text));
 
-afterEach(() => jest.useRealTimers());
+// React's `act` and the cleanup wait on these, so they stay real.
+const freezeTimers = () =>
+  jest.useFakeTimers({
+    doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
+  });
+
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 describe('the draft', () => {
   test('saves 500 ms after a change', async () => {
     const { getSavedDraft } = await renderLabels();
-    jest.useFakeTimers();
+    freezeTimers();
     await typeMedium('水苔');
     await act(() => jest.advanceTimersByTimeAsync(499));
     expect(getSavedDraft()).toBeNull();
@@ -52,7 +60,7 @@ describe('the draft', () => {
     ['the app', () => setAppState('background')],
   ])('saves at once on leaving %s', async (_, leave) => {
     const { getSavedDraft } = await renderLabels();
-    jest.useFakeTimers();
+    freezeTimers();
     await typeMedium('树皮');
     await act(async () => leave());
     expect(getSavedDraft().fields.medium).toBe('树皮');
