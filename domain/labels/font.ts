@@ -23,7 +23,10 @@ function flattenPath(commands: PathCommand[]): Contour[] {
   let contour: Contour = [];
   let start: Point = { x: 0, y: 0 };
   for (const command of commands) {
-    if (command.type === 'Z') {
+    // opentype.js repeats the end of each curve as a line of no length.
+    const isRepeat =
+      command.type === 'L' && command.x === start.x && command.y === start.y;
+    if (command.type === 'Z' || isRepeat) {
       continue;
     }
     if (command.type === 'M') {

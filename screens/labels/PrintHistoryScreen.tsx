@@ -11,9 +11,9 @@ import {
   MAX_RECORD_COUNT,
   type PrintRecord,
 } from '../../domain/labels/history';
+import { useUserId } from '../../hooks/useUserId';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { historyCleared, selectPrintHistory } from '../../store/labels';
-import { selectUserId } from '../../store/session';
 import { useLabelStyles } from '../../styles/labels';
 import { layout } from '../../styles/layout';
 import { RecordCard } from './history/RecordCard';
@@ -29,7 +29,7 @@ export function PrintHistoryScreen(): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const userId = useAppSelector(selectUserId);
+  const userId = useUserId();
   const history = useAppSelector(selectPrintHistory);
   const draft = useSavedDraft();
   const print = usePrintLabel();
@@ -43,7 +43,7 @@ export function PrintHistoryScreen(): ReactElement {
       confirmLabel: t('labels.history.clear'),
       destructive: true,
     });
-    if (isConfirmed && userId !== null) {
+    if (isConfirmed) {
       dispatch(historyCleared({ userId }));
     }
   }

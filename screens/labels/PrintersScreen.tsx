@@ -44,6 +44,13 @@ export function PrintersScreen(): ReactElement {
     }
   }
 
+  async function disconnect(): Promise<void> {
+    dispatch(printerSelected(null));
+    await session.disconnect();
+    // A printer advertises only while it is not connected.
+    scan.startScan();
+  }
+
   return (
     <Screen
       header={<BackHeader title={t('labels.printers.title')} />}
@@ -71,6 +78,7 @@ export function PrintersScreen(): ReactElement {
             printer={printer}
             disabled={isBusy}
             onConnect={() => connect(printer)}
+            onDisconnect={disconnect}
           />
         )}
         {!scan.problem && (

@@ -35,11 +35,11 @@ async function waitUntilIdle(
   language: PrinterLanguage,
 ): Promise<PrinterFault | null> {
   for (let pollCount = 0; pollCount < MAX_STATUS_POLL_COUNT; pollCount += 1) {
-    await delay(STATUS_POLL_INTERVAL_MS);
     const status = await link.queryStatus(language);
     if (!status?.isBusy || status.fault) {
       return status?.fault ?? null;
     }
+    await delay(STATUS_POLL_INTERVAL_MS);
   }
   return null;
 }
@@ -83,6 +83,8 @@ export async function runJob(
 
   onProgress({ phase: 'printing' });
   await link.connection.write(trailer);
+  // Lets the trailer leave the phone and the printer start, before a status query or a disconnect.
+  await delay(STATUS_POLL_INTERVAL_MS);
   await saveInterruptedJob(null);
   const fault = status ? await waitUntilIdle(link, language) : null;
   return fault

@@ -9,9 +9,9 @@ import {
   LABEL_FIELD_NAMES,
   type LabelFields,
 } from '../../../domain/labels/fields';
+import { useUserId } from '../../../hooks/useUserId';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { draftSaved, selectLabelDraft } from '../../../store/labels';
-import { selectUserId } from '../../../store/session';
 import { saveSlice } from '../../../store/storageStatus';
 
 const AUTOSAVE_DELAY_MS = 500;
@@ -27,14 +27,11 @@ interface LabelDraftState {
 /** Saves `draft` after a change, and at once when the screen or the app is left. */
 function useAutosave(draft: LabelDraft): void {
   const dispatch = useAppDispatch();
-  // Both keep their first value: a pending save belongs to the account that opened the screen.
-  const [userId] = useState(useAppSelector(selectUserId));
+  const userId = useUserId();
   const [initialDraft] = useState(draft);
   const saveDraft = useDebouncedCallback((changedDraft: LabelDraft) => {
-    if (userId !== null) {
-      dispatch(draftSaved({ userId, draft: changedDraft }));
-      dispatch(saveSlice('labels'));
-    }
+    dispatch(draftSaved({ userId, draft: changedDraft }));
+    dispatch(saveSlice('labels'));
   }, AUTOSAVE_DELAY_MS);
 
   useEffect(() => {

@@ -6,18 +6,14 @@ import { RowCard } from '../../../components/Card';
 import { MenuRow } from '../../../components/MenuRow';
 import { toShanghaiDate } from '../../../domain/dates';
 import { createTestLabel } from '../../../domain/labels/draft';
-import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { useAppSelector } from '../../../store/hooks';
 import {
-  printerSelected,
   selectPrinterProfile,
   type SelectedPrinter,
 } from '../../../store/labels';
 import { useLabelStyles } from '../../../styles/labels';
 import { layout } from '../../../styles/layout';
-import {
-  useConnectionStatus,
-  usePrinterSession,
-} from '../printing/usePrinterSession';
+import { useConnectionStatus } from '../printing/usePrinterSession';
 import { usePrintLabel } from '../printing/usePrintLabel';
 import { useSavedDraft } from '../printing/useSavedDraft';
 import { ConnectionChip } from './ConnectionChip';
@@ -28,17 +24,17 @@ interface SelectedPrinterCardProps {
   printer: SelectedPrinter;
   disabled: boolean;
   onConnect(): void;
+  onDisconnect(): void;
 }
 
 export function SelectedPrinterCard({
   printer,
   disabled,
   onConnect,
+  onDisconnect,
 }: SelectedPrinterCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useLabelStyles();
-  const dispatch = useAppDispatch();
-  const session = usePrinterSession();
   const status = useConnectionStatus(printer.id);
   const language = useAppSelector(
     state => selectPrinterProfile(state, printer.id).settings.language,
@@ -50,11 +46,6 @@ export function SelectedPrinterCard({
   function printTestLabel(): void {
     const content = createTestLabel(settings, toShanghaiDate(Date.now()));
     print({ content, copies: 1, isTest: true });
-  }
-
-  function disconnect(): void {
-    dispatch(printerSelected(null));
-    session.disconnect();
   }
 
   const buttonProps = {
@@ -102,7 +93,7 @@ export function SelectedPrinterCard({
                   ? 'labels.printers.disconnect'
                   : 'labels.printers.forget',
               )}
-              onPress={disconnect}
+              onPress={onDisconnect}
               testID="disconnect-printer"
             />
           </View>

@@ -82,7 +82,8 @@ export function usePrinterScan(): PrinterScan {
       clearTimeout(timer);
       stop();
     };
-  }, [device, isScanning]);
+    // A new attempt restarts a running scan, because iOS reports each device once per scan.
+  }, [attemptCount, device, isScanning]);
 
   return {
     printers,
