@@ -54,7 +54,7 @@ def serve_dev_api(
         allow_headers=["*"],
         expose_headers=["ETag", "Retry-After"],
     )
-    uvicorn.run(app, host=host, port=port, access_log=False, timeout_graceful_shutdown=2)
+    uvicorn.run(app, host=host, port=port, log_level="warning", timeout_graceful_shutdown=2)
 
 
 typer.run(serve_dev_api)

@@ -13,6 +13,8 @@ from lanyuan.core.logs import configure_logging
 from lanyuan.core.settings import load_production_settings
 
 SHUTDOWN_TIMEOUT_SECONDS = 20
+# With uvicorn's default of 5 s, a busy host kills each worker while it is still importing.
+WORKER_STARTUP_TIMEOUT_SECONDS = 60
 # Longer than a reverse proxy's usual 60 s, so that the proxy closes idle connections first.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
@@ -41,6 +43,7 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> No
         server_header=False,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
         timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=WORKER_STARTUP_TIMEOUT_SECONDS,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
     )
