@@ -5,7 +5,8 @@ function findChromium(): string {
   try {
     return execFileSync('sh', [
       '-c',
-      'command -v chromium || command -v chromium-browser || command -v google-chrome',
+      // The headless shell takes less CPU per page than the full browser.
+      'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser || command -v google-chrome',
     ])
       .toString()
       .trim();
