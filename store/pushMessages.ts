@@ -1,6 +1,6 @@
 import { baseApi, type CacheTag } from '../services/api/baseApi';
 import type { PushMessage, RecordKind } from '../services/device/push';
-import { refreshUser, sessionExpired } from './session';
+import { refreshUser } from './session';
 import type { AppThunk } from './types';
 
 /** The cached data that shows something of each kind of record. */
@@ -12,15 +12,12 @@ const AFFECTED_TAGS: Record<RecordKind, CacheTag[]> = {
 };
 const ALL_LIVE_TAGS = Object.values(AFFECTED_TAGS).flat();
 
-/** Refetches what `message` makes stale, or ends the session. */
+/** Refetches what `message` makes stale. */
 export const applyPushMessage =
   (message: PushMessage): AppThunk =>
   dispatch => {
-    if (message.type === 'sessionEnded') {
-      dispatch(sessionExpired());
-      return;
-    }
-    if (message.type === 'ready') {
+    if (message.type !== 'change') {
+      // After `sessionEnded` this gets the 401 or 403 that tells the causes apart.
       dispatch(refreshUser());
     }
     // A newer server can send a kind that is not in the table.

@@ -5,6 +5,7 @@ import { describeNotification } from '../../screens/notifications/notificationTe
 import { selectWasExpired, sessionStarted, signOut } from '../../store/session';
 import { createSession, setAppState } from '../support/phone';
 import { renderWithProviders } from '../support/render';
+import { createErrorResponse } from '../support/server';
 
 const CHANGE = { requestId: '7', number: 'PR-2501-0007', status: 'accepted' };
 
@@ -55,9 +56,10 @@ test("a tap on another account's notification does nothing", async () => {
 });
 
 test('an ended session counts as expired', async () => {
-  const { push, store } = await renderSignedIn();
+  const { push, server, store } = await renderSignedIn();
+  server.setRoute('GET /me', createErrorResponse(401, 'unauthenticated'));
   await act(async () => push.emitMessage({ type: 'sessionEnded' }));
-  expect(selectWasExpired(store.getState())).toBe(true);
+  await waitFor(() => expect(selectWasExpired(store.getState())).toBe(true));
 });
 
 test('a status that the app does not know gets general wording', () => {

@@ -13,19 +13,21 @@ async function requestCode(response) {
   return screen.findByTestId('recovery-code-status');
 }
 
-function createRefusal(waitMs) {
-  const retryAt = new Date(Date.now() + waitMs).toISOString();
-  return createErrorResponse(429, 'rateLimited', { retryAt });
+function createRefusal(waitSeconds) {
+  const headers = { 'retry-after': String(waitSeconds) };
+  return { ...createErrorResponse(429, 'rateLimited'), headers };
 }
 
 test('an early resend starts the countdown from the server', async () => {
-  const status = await requestCode(createRefusal(30_000));
+  const status = await requestCode(createRefusal(30));
   expect(status).toHaveTextContent(/less than a minute ago/);
-  expect(screen.getByTestId('recovery-send-code')).toBeDisabled();
+  expect(screen.getByTestId('recovery-countdown')).toHaveTextContent(
+    /Resend in (30|2\d)s/,
+  );
 });
 
 test('the daily limit names the time at which it ends', async () => {
-  const status = await requestCode(createRefusal(3_600_000));
+  const status = await requestCode(createRefusal(3_600));
   expect(status).toHaveTextContent(/Try again after .*\d\d:\d\d/);
 });
 

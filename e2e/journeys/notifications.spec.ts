@@ -2,10 +2,10 @@ import { expect, test } from '../support/fixtures';
 import {
   createOrderInProduction,
   openFromMe,
-  submitRequest,
   waitForLiveSocket,
   WITH_BINDING,
 } from '../support/messaging';
+import { createRequest } from '../support/ordering';
 
 test('a staff state change appears on the open screen', async ({
   app,
@@ -14,7 +14,7 @@ test('a staff state change appears on the open screen', async ({
   createGrower,
 }) => {
   const grower = await createGrower(WITH_BINDING);
-  const { id } = await submitRequest(grower);
+  const { id } = await createRequest(grower);
   await waitForLiveSocket(
     page,
     app.launch({ as: grower, path: `/requests/${id}` }),
@@ -36,7 +36,7 @@ test('a tap on a notification opens its record and marks it read', async ({
   createGrower,
 }) => {
   const grower = await createGrower(WITH_BINDING);
-  const { id, number } = await submitRequest(grower);
+  const { id, number } = await createRequest(grower);
   await waitForLiveSocket(page, app.launch({ as: grower }));
 
   await staff.post(`/admin/requests/${id}/accept`);
@@ -87,7 +87,7 @@ test('changes made while offline are in the inbox on reconnection', async ({
   createGrower,
 }) => {
   const grower = await createGrower(WITH_BINDING);
-  const { id, number } = await submitRequest(grower);
+  const { id, number } = await createRequest(grower);
   await app.launch({ as: grower });
   await openFromMe(app, page, 'me-notifications');
   await expect(page.getByTestId('notifications-empty')).toBeVisible();

@@ -1,6 +1,7 @@
 import { createSession } from '../support/api';
 import { expect, test } from '../support/fixtures';
-import { openFromMe, submitRequest, WITH_BINDING } from '../support/messaging';
+import { openFromMe, WITH_BINDING } from '../support/messaging';
+import { createRequest } from '../support/ordering';
 
 test('a visitor chooses theme and language, which survive a restart', async ({
   app,
@@ -62,7 +63,7 @@ test('deletion explains what blocks it until that is resolved', async ({
   createGrower,
 }) => {
   const grower = await createGrower(WITH_BINDING);
-  const request = await submitRequest(grower);
+  const request = await createRequest(grower);
   await app.launch({ as: grower });
   await openFromMe(app, page, 'me-settings');
   await page.getByTestId('settings-delete-account').click();

@@ -16,6 +16,14 @@ defineScene('reset-invalid', async scene => {
   await expect(scene.page.getByTestId('recovery-code-error')).toBeVisible();
 });
 
+defineScene('reset-code-sent', async scene => {
+  const { phone } = await scene.createGrower();
+  await openFromSignIn(scene, 'sign-in-reset-password');
+  await scene.page.getByTestId('recovery-phone').fill(phone);
+  await scene.page.getByTestId('recovery-send-code').click();
+  await expect(scene.page.getByTestId('recovery-countdown')).toBeVisible();
+});
+
 defineScene('reset-code-refused', async scene => {
   const { page, createGrower } = scene;
   const { phone } = await createGrower();
@@ -44,7 +52,12 @@ defineScene('recover-daily-limit', async scene => {
   await page.route('**/auth/reset-code', route =>
     route.fulfill({
       status: 429,
-      json: { code: 'rateLimited', retryAt: '2025-01-11T01:30:00Z' },
+      headers: {
+        'Retry-After': '50000',
+        'Access-Control-Allow-Origin': '*',
+        'Access-Control-Expose-Headers': 'Retry-After',
+      },
+      json: { code: 'rateLimited' },
     }),
   );
   await page.getByTestId('recovery-phone').fill('138 0000 0000');

@@ -1,31 +1,20 @@
 import { expect, type Page } from '@playwright/test';
-import type { RequestRead } from '../../services/api/generated';
 import { createHttpClient, type HttpClient } from './api';
 import type { AppDriver } from './AppDriver';
 import type { TestGrower } from './growers';
+import { createRequest, MARCH } from './ordering';
 
-const ARRIVAL_MONTH = '2025-03';
-
-/** Options for `createGrower` that `submitRequest` needs. */
+/** Options for `createGrower` that `createRequest` needs. */
 export const WITH_BINDING = {
-  bindings: [{ priceFen: 80_000, months: [ARRIVAL_MONTH] }],
+  bindings: [{ priceFen: 80_000, months: [MARCH] }],
 };
-
-export function submitRequest(grower: TestGrower, qty = 10) {
-  const { specId, priceFen } = grower.bindings[0]!;
-  return grower.api.post<RequestRead>('/requests', {
-    addressId: grower.addressId,
-    arrivalMonth: ARRIVAL_MONTH,
-    lines: [{ specId, qty, priceFen }],
-  });
-}
 
 /** Takes a new request to an order in production, which notifies of every kind of record. */
 export async function createOrderInProduction(
   staff: HttpClient,
   grower: TestGrower,
 ) {
-  const request = await submitRequest(grower, 100_000);
+  const request = await createRequest(grower, 100_000);
   const depositFen = request.totalFen / 2;
   await staff.post(`/admin/requests/${request.id}/accept`);
   const order = await staff.post(`/admin/requests/${request.id}/convert`, {
@@ -38,7 +27,7 @@ export async function createOrderInProduction(
   await staff.post(`/admin/orders/${order.id}/production-orders`, {
     specId: grower.bindings[0]!.specId,
     qty: 100_000,
-    dueMonth: ARRIVAL_MONTH,
+    dueMonth: MARCH,
     labName: 'Kunming Lab',
     nurseryName: 'Zhangzhou No. 2',
   });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -7,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/states/PagedList';
 import { SkeletonCards } from '../../components/states/skeletons';
 import { StateMessage } from '../../components/states/StateMessage';
+import { useHasPermission } from '../../hooks/useHasPermission';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
 import { useNotificationPagesInfiniteQuery } from '../../services/api/endpoints/notifications';
@@ -64,16 +66,34 @@ export function NotificationsScreen(): ReactElement {
           <NotificationCard notification={item} onOpen={openNotification} />
         )}
         skeleton={<SkeletonCards imageSize={40} lineCount={2} />}
-        empty={
-          <StateMessage
-            icon="notifications-outline"
-            title={t('notifications.emptyTitle')}
-            message={t('notifications.emptyMessage')}
-            testID="notifications-empty"
-          />
-        }
+        empty={<EmptyInbox />}
         testID="notifications-list"
       />
     </Screen>
+  );
+}
+
+function EmptyInbox(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canShop = useHasPermission('shop');
+  const openShop = (): void =>
+    navigation.navigate(
+      'Tabs',
+      { screen: 'OrderTab', params: { screen: 'Shop', pop: true } },
+      { pop: true },
+    );
+  return (
+    <StateMessage
+      icon="notifications-outline"
+      title={t('notifications.emptyTitle')}
+      message={t('notifications.emptyMessage')}
+      action={
+        canShop
+          ? { title: t('notifications.emptyAction'), onPress: openShop }
+          : undefined
+      }
+      testID="notifications-empty"
+    />
   );
 }

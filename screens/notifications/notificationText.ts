@@ -15,7 +15,9 @@ export function describeNotification(
   t: TFunction,
   { kind, status, number, amountFen }: PushNotification,
 ): NotificationText {
-  const key = `notifications.events.${kind}.${status}`;
+  // A deposit without an order is a prepayment.
+  const event = status === 'deposit' && !number ? 'prepayment' : status;
+  const key = `notifications.events.${kind}.${event}`;
   const amount = amountFen ? formatYuan(Math.abs(amountFen)) : null;
   return {
     title: t(`${key}.title`, { defaultValue: t('notifications.other.title') }),

@@ -1,7 +1,8 @@
 import { makeStyles } from '@rneui/themed';
 import type { ReactElement } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { PhoneField } from '../../components/forms/ControlledTextField';
@@ -17,6 +18,7 @@ export function PhoneProofFields(): ReactElement {
   const styles = useStyles();
   const isOffline = useIsOffline();
   const form = useFormContext<PhoneProof>();
+  const { errors } = useFormState({ control: form.control, name: 'code' });
   const { requestCode, isRequesting, outcome, resendSeconds } = useCodeRequest(
     useWatch({ control: form.control, name: 'phone' }),
   );
@@ -29,24 +31,31 @@ export function PhoneProofFields(): ReactElement {
     }
   };
 
-  const idleTitle = t(
-    outcome?.isSent ? 'recovery.code.resend' : 'recovery.code.send',
-  );
-  const sendButton = (
-    <Button
-      variant="secondary"
-      title={
-        resendSeconds > 0
-          ? t('recovery.code.resendIn', { seconds: resendSeconds })
-          : idleTitle
-      }
-      onPress={sendCode}
-      loading={isRequesting}
-      disabled={isOffline || resendSeconds > 0}
-      style={styles.sendButton}
-      testID="recovery-send-code"
-    />
-  );
+  const resendControl =
+    resendSeconds > 0 ? (
+      <View role="timer" style={[styles.resendControl, styles.countdown]}>
+        <AppText
+          variant="label"
+          color="muted"
+          align="center"
+          testID="recovery-countdown"
+        >
+          {t('recovery.code.resendIn', { seconds: resendSeconds })}
+        </AppText>
+      </View>
+    ) : (
+      <Button
+        variant="secondary"
+        title={t(
+          outcome?.isSent ? 'recovery.code.resend' : 'recovery.code.send',
+        )}
+        onPress={sendCode}
+        loading={isRequesting}
+        disabled={isOffline}
+        style={styles.resendControl}
+        testID="recovery-send-code"
+      />
+    );
 
   return (
     <>
@@ -56,8 +65,8 @@ export function PhoneProofFields(): ReactElement {
         label={t('recovery.phone')}
         testID="recovery-phone"
       />
-      <SmsCodeField action={sendButton} />
-      {outcome && (
+      <SmsCodeField action={resendControl} />
+      {outcome && !(outcome.isSent && errors.code) && (
         <AppText
           variant="caption"
           color={outcome.isSent ? 'success' : 'warning'}
@@ -73,5 +82,6 @@ export function PhoneProofFields(): ReactElement {
 }
 
 const useStyles = makeStyles({
-  sendButton: { minWidth: 124, paddingHorizontal: spacing.sm },
+  resendControl: { minWidth: 124, paddingHorizontal: spacing.sm },
+  countdown: { justifyContent: 'center' },
 });

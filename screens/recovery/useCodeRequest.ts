@@ -8,8 +8,6 @@ import { useRequestResetCodeMutation } from '../../services/api/endpoints/recove
 import { toApiError } from '../../services/api/errors';
 
 const RESEND_INTERVAL_MS = 60_000;
-/** A refusal that ends later than this is the daily limit, with room for a wrong phone clock. */
-const MAX_RESEND_WAIT_MS = 5 * 60_000;
 
 interface Outcome {
   phone: string;
@@ -38,13 +36,14 @@ export function useCodeRequest(phoneText: string): CodeRequest {
   const resendSeconds = useCountdown(outcome?.resendAtMs);
 
   const describeFailure = (error: unknown): Outcome => {
-    const retryAt = toApiError(error).body?.retryAt;
-    if (!retryAt) {
+    const { retryAfterSeconds } = toApiError(error);
+    if (retryAfterSeconds === undefined) {
       return { phone, isSent: false, message: getErrorText(error) };
     }
-    const retryAtMs = Date.parse(retryAt);
-    if (retryAtMs - Date.now() > MAX_RESEND_WAIT_MS) {
-      const time = formatDayTime(retryAt);
+    const waitMs = retryAfterSeconds * 1000;
+    const resendAtMs = Date.now() + waitMs;
+    if (waitMs > RESEND_INTERVAL_MS) {
+      const time = formatDayTime(resendAtMs);
       const message = t('recovery.code.limitReached', { time });
       return { phone, isSent: false, message };
     }
@@ -52,7 +51,7 @@ export function useCodeRequest(phoneText: string): CodeRequest {
       phone,
       isSent: false,
       message: t('recovery.code.tooSoon'),
-      resendAtMs: Math.min(retryAtMs, Date.now() + RESEND_INTERVAL_MS),
+      resendAtMs,
     };
   };
 

@@ -8,19 +8,21 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { useConfirm } from '../../components/sheets/ConfirmProvider';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { consentChanged, selectConsent } from '../../store/preferences';
+import { useReviewConsent } from '../legal/useReviewConsent';
 
 export function PrivacySettings(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
+  const reviewConsent = useReviewConsent();
   const hasConsent = useAppSelector(selectConsent) === 'granted';
 
   const withdrawConsent = async (): Promise<void> => {
     const isConfirmed = await confirm({
       title: t('settings.consent.withdrawTitle'),
       message: t('settings.consent.withdrawMessage'),
-      confirmLabel: t('settings.consent.withdraw'),
+      confirmLabel: t('legal.consent.withdraw'),
       destructive: true,
     });
     if (isConfirmed) {
@@ -37,7 +39,7 @@ export function PrivacySettings(): ReactElement {
           hint={t(hasConsent ? 'settings.consent.on' : 'settings.consent.off')}
           value={hasConsent}
           onChange={isGranted =>
-            isGranted ? dispatch(consentChanged('granted')) : withdrawConsent()
+            isGranted ? reviewConsent() : withdrawConsent()
           }
           testID="settings-consent"
         />

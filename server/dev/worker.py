@@ -14,16 +14,10 @@ from lanyuan.jobs.worker import run_worker
 
 
 def run_dev_worker(
-    now: Annotated[
-        datetime | None,
-        typer.Option(parser=datetime.fromisoformat, metavar="ISO", help="Start the clock here."),
-    ] = None,
-    clock_offset_ms: Annotated[int, typer.Option(help="Match the clock of the API.")] = 0,
+    clock_offset_ms: Annotated[int, typer.Option(help="The offset of the API's clock.")] = 0,
 ) -> None:
     structlog.configure(wrapper_class=structlog.make_filtering_bound_logger(logging.WARNING))
-    context = create_dev_context(
-        start=now or datetime.now(UTC) + timedelta(milliseconds=clock_offset_ms)
-    )
+    context = create_dev_context(start=datetime.now(UTC) + timedelta(milliseconds=clock_offset_ms))
     gateway = RecordingGateway(context)
     run_worker(context, Gateways(sms=gateway, mail=gateway))
 

@@ -9,6 +9,7 @@ export const notifications = {
   emptyTitle: 'No notifications yet',
   emptyMessage:
     'When a request, an order or a payment changes, you will see it here.',
+  emptyAction: 'Go to Shop',
   permission: {
     title: 'Phone notifications are off',
     message: 'Switch them on to hear of changes while Lanyuan is running.',
@@ -33,8 +34,8 @@ export const notifications = {
         message: 'Open it to read the reason.',
       },
       converted: {
-        title: 'Request became an order',
-        message: 'The order shows the deposit and balance.',
+        title: 'Order created',
+        message: 'Your request has become an order.',
       },
       cancelled: {
         title: 'Request cancelled',
@@ -44,7 +45,7 @@ export const notifications = {
     order: {
       awaitingDeposit: {
         title: 'Deposit due',
-        message: 'Production starts once the deposit is paid.',
+        message: 'Production starts once it is paid.',
       },
       inProduction: {
         title: 'Order in production',
@@ -86,6 +87,10 @@ export const notifications = {
       },
     },
     ledger: {
+      prepayment: {
+        title: 'Prepayment recorded',
+        message: 'It is now available to spend.',
+      },
       deposit: {
         title: 'Deposit recorded',
         message: 'It is now in your ledger.',

@@ -18,7 +18,6 @@ export const settings = {
     withdrawTitle: 'Withdraw your consent?',
     withdrawMessage:
       'The map and the code scanner will be switched off. You can still type a code, and agree again at any time.',
-    withdraw: 'Withdraw consent',
   },
   password: {
     title: 'Change password',

@@ -11,6 +11,7 @@ export const notifications: ChineseResource<typeof english> = {
   markAllRead: '全部已读',
   emptyTitle: '还没有消息',
   emptyMessage: '采购申请、订单或资金有变动时，会在这里通知您。',
+  emptyAction: '去订货',
   permission: {
     title: '手机通知未开启',
     message: '开启后，兰源运行期间有变动会及时提醒您。',
@@ -31,7 +32,7 @@ export const notifications: ChineseResource<typeof english> = {
         message: '加盟经理将为您生成订单。',
       },
       rejected: {
-        title: '申请未通过',
+        title: '申请已驳回',
         message: '点击查看原因。',
       },
       converted: {
@@ -66,7 +67,7 @@ export const notifications: ChineseResource<typeof english> = {
       },
       cancelled: {
         title: '订单已取消',
-        message: '已付款项已退回可用余额。',
+        message: '已付款项已退回可用金额。',
       },
     },
     productionOrder: {
@@ -88,9 +89,10 @@ export const notifications: ChineseResource<typeof english> = {
       },
     },
     ledger: {
+      prepayment: { title: '预存款已入账', message: '已计入可用金额。' },
       deposit: {
         title: '定金已入账',
-        message: '已记入资金流水。',
+        message: '已记入账单。',
       },
       balance: {
         title: '尾款已入账',
@@ -98,15 +100,15 @@ export const notifications: ChineseResource<typeof english> = {
       },
       refund: {
         title: '退款已记录',
-        message: '已记入资金流水。',
+        message: '已记入账单。',
       },
       settlement: {
         title: '结算已完成',
         message: '托管款项已结算支付。',
       },
       reversal: {
-        title: '流水已冲正',
-        message: '此前的一笔流水已更正。',
+        title: '账单记录已冲正',
+        message: '此前的一笔记录已更正。',
       },
     },
   },

@@ -9,7 +9,7 @@ export const recovery: ChineseResource<typeof english> = {
     send: '获取验证码',
     resend: '重新获取',
     resendIn: '{{seconds}} 秒后重发',
-    sent: '如果该手机号已绑定账号，验证码将很快送达，5 分钟内有效。',
+    sent: '如该号码已绑定账号，将收到验证码，5 分钟内有效。',
     tooSoon: '一分钟内已获取过验证码。请输入该验证码，或稍后重新获取。',
     limitReached: '获取次数过多，请在 {{time}} 之后再试。',
     refused: '验证码错误或已失效。超过 5 分钟或输错 5 次，请重新获取。',
@@ -28,7 +28,7 @@ export const recovery: ChineseResource<typeof english> = {
   },
   recover: {
     introTitle: '忘记账号？',
-    introMessage: '验证加盟时登记的手机号，即可查看您的账号。',
+    introMessage: '验证加盟时登记的手机号即可查看。',
     submit: '查看我的账号',
     found: '您的账号是',
     signIn: '用此账号登录',

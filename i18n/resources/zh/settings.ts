@@ -21,7 +21,6 @@ export const settings: ChineseResource<typeof english> = {
     withdrawTitle: '撤回同意？',
     withdrawMessage:
       '地图和扫码功能将停用。您仍可手动输入防伪码，也可以随时重新同意。',
-    withdraw: '撤回同意',
   },
   password: {
     title: '修改密码',
@@ -48,7 +47,7 @@ export const settings: ChineseResource<typeof english> = {
     erasedOnPhone: '清除本机数据',
     erasedOnPhoneHint: '购物车、已缓存的页面、标签草稿和打印记录。',
     kept: '保留财务记录',
-    keptHint: '订单和资金流水将匿名保留，用于财务核算。',
+    keptHint: '订单和账单将匿名保留，用于财务核算。',
     password: '输入密码以确认',
     submit: '注销我的账号',
     confirmTitle: '确定永久注销账号？',

@@ -7,7 +7,7 @@ from lanyuan.purchase_requests.models import PurchaseRequest, StoredLine
 from lanyuan.recovery.codes import CODE_LIFETIME
 from lanyuan.users.models import User
 
-_STAGE_NAMES = {Stage.FLASK: "瓶苗", Stage.SEEDLING: "中苗", Stage.MATURE: "大苗"}
+_STAGE_NAMES = {Stage.FLASK: "瓶苗", Stage.SEEDLING: "中苗", Stage.MATURE: "成苗"}
 
 
 def _format_money(amount_fen: int) -> str:
