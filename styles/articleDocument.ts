@@ -18,7 +18,7 @@ function escapeHtml(text: string): string {
 function buildStylesheet(colors: Palette): string {
   // -apple-system-body follows the iOS text size; Android's web view scales text by itself.
   return `
-    html { font-family: system-ui, sans-serif; font: -apple-system-body; }
+    html { font-family: Roboto, Arial, sans-serif; font: -apple-system-body; }
     body {
       box-sizing: border-box; max-width: ${sizes.contentWidth}px; margin: 0 auto;
       padding: ${spacing.xs}px ${spacing.lg}px ${spacing.xl}px; line-height: 1.7;
@@ -31,7 +31,7 @@ function buildStylesheet(colors: Palette): string {
     li { margin: 6px 0; }
     a, li::marker { color: ${colors.primary}; }
     img { max-width: 100%; border-radius: ${radii.card}px; }
-    .cover { display: block; width: 100%; aspect-ratio: 16 / 10; object-fit: cover; background: ${colors.fill}; }
+    .cover { display: block; width: 100%; aspect-ratio: 4 / 3; object-fit: cover; background: ${colors.fill}; }
     .date, figcaption { margin-top: 0; color: ${colors.muted}; font-size: 0.85rem; }
     blockquote {
       margin: 20px 0; padding: 2px 16px; border-radius: ${radii.card}px;

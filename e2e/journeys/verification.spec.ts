@@ -78,7 +78,7 @@ test('a short code gets a field error', async ({ app, page }) => {
   await openVerify(app);
   await typeCupCode(page, 'LY27');
   await expect(page.getByTestId('verify-code-error')).toContainText(
-    'too short',
+    'Too short',
   );
 });
 

@@ -17,9 +17,9 @@ import {
   useTileColumns,
 } from './PictureTile';
 
-const TILE_RATIO = 3 / 2;
+const TILE_RATIO = 5 / 3;
 const BANNER_HEIGHT_PER_COLUMN = 45;
-const BANNER_BASE_HEIGHT = 90;
+const BANNER_BASE_HEIGHT = 80;
 
 function useBannerHeight(): number {
   return (

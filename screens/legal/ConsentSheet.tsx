@@ -54,21 +54,35 @@ export function ConsentSheet(): ReactElement {
       title={t('legal.consent.title')}
       onClose={declineConsent}
       footer={
-        <View style={layout.buttonRow}>
-          <Button
-            title={t('legal.consent.decline')}
-            variant="secondary"
-            grow
-            onPress={declineConsent}
-            testID="consent-decline"
-          />
-          <Button
-            title={t('legal.consent.agree')}
-            grow
-            onPress={() => dispatch(consentChanged('granted'))}
-            testID="consent-agree"
-          />
-        </View>
+        <>
+          <View style={layout.buttonRow}>
+            {DOCUMENT_NAMES.map(name => (
+              <Button
+                key={name}
+                title={t(`legal.${name}.title`)}
+                variant="link"
+                grow
+                onPress={() => setDocumentName(name)}
+                testID={`consent-${name}`}
+              />
+            ))}
+          </View>
+          <View style={layout.buttonRow}>
+            <Button
+              title={t('legal.consent.decline')}
+              variant="secondary"
+              grow
+              onPress={declineConsent}
+              testID="consent-decline"
+            />
+            <Button
+              title={t('legal.consent.agree')}
+              grow
+              onPress={() => dispatch(consentChanged('granted'))}
+              testID="consent-agree"
+            />
+          </View>
+        </>
       }
       testID="consent-sheet"
     >
@@ -82,18 +96,6 @@ export function ConsentSheet(): ReactElement {
       <AppText variant="caption" color="muted">
         {t('legal.consent.declineNote')}
       </AppText>
-      <View style={layout.buttonRow}>
-        {DOCUMENT_NAMES.map(name => (
-          <Button
-            key={name}
-            title={t(`legal.${name}.title`)}
-            variant="link"
-            grow
-            onPress={() => setDocumentName(name)}
-            testID={`consent-${name}`}
-          />
-        ))}
-      </View>
     </Sheet>
   );
 }

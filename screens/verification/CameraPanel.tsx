@@ -108,6 +108,7 @@ function CameraMessage({ reason, action }: CameraMessageProps): ReactElement {
         <Button
           variant="secondary"
           compact
+          style={styles.action}
           testID="camera-action"
           {...action}
         />
@@ -120,10 +121,15 @@ const useStyles = makeStyles({
   camera: {
     flexGrow: 1,
     minHeight: 150,
-    maxHeight: 400,
     borderRadius: radii.card,
     overflow: 'hidden',
     backgroundColor: darkPalette.surface,
   },
-  message: { alignItems: 'center', padding: spacing.xl },
+  message: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.lg,
+  },
+  action: { marginTop: spacing.xs },
 });

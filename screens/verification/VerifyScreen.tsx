@@ -10,6 +10,7 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import {
   formatCupCode,
+  parseCupCode,
   parseCupCodeOrLink,
   type CupCodeError,
 } from '../../domain/cupCode';
@@ -35,7 +36,8 @@ export function VerifyScreen({
 
   useEffect(() => {
     if (params?.code !== undefined) {
-      setText(formatCupCode(params.code));
+      const parsed = parseCupCode(params.code);
+      setText('code' in parsed ? formatCupCode(parsed.code) : params.code);
       setError(undefined);
     }
   }, [params]);
@@ -57,6 +59,13 @@ export function VerifyScreen({
           icon="shield-checkmark-outline"
           title={t('verification.title')}
           subtitle={t('verification.subtitle')}
+        />
+      }
+      footer={
+        <SubmitButton
+          title={t('verification.submit')}
+          onPress={submitText}
+          testID="verify-submit"
         />
       }
       testID="verify-screen"
@@ -84,11 +93,6 @@ export function VerifyScreen({
           returnKeyType="go"
           style={styles.code}
           testID="verify-code"
-        />
-        <SubmitButton
-          title={t('verification.submit')}
-          onPress={submitText}
-          testID="verify-submit"
         />
       </ScrollContent>
     </Screen>

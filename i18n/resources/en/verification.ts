@@ -7,8 +7,8 @@ export const verification = {
   codeErrors: {
     empty: 'Type the code printed on the cup.',
     invalidCharacter: 'A cup code has only letters and digits.',
-    tooShort: 'This code is too short. It has at least 12 letters and digits.',
-    tooLong: 'This code is too long. It has at most 20 letters and digits.',
+    tooShort: 'Too short: a cup code has at least 12 letters and digits.',
+    tooLong: 'Too long: a cup code has at most 20 letters and digits.',
   },
   scanner: {
     label: 'Camera view. Point it at the QR code on the cup.',

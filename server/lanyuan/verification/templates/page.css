@@ -46,8 +46,9 @@ body {
   background: var(--background);
   color: var(--text);
   font:
-    1rem/1.5 system-ui,
-    -apple-system,
+    1rem/1.5 -apple-system,
+    Roboto,
+    Arial,
     'PingFang SC',
     'Noto Sans CJK SC',
     sans-serif;
