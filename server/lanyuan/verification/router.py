@@ -30,10 +30,6 @@ router = APIRouter(tags=["verification"])
 admin_router = APIRouter(tags=["verification"])
 
 
-class CsvResponse(StreamingResponse):
-    media_type = "text/csv"
-
-
 @router.get("/verify/{code}", responses=declare_errors(429))
 async def verify_code(
     code: CupCode,
@@ -70,20 +66,25 @@ async def list_cup_codes(
     return await batches.list_codes(session, query=query)
 
 
-@admin_router.get("/cup-codes/export", response_class=CsvResponse)
+@admin_router.get(
+    "/cup-codes/export",
+    response_class=StreamingResponse,
+    responses={200: {"content": {"text/csv": {"schema": {"type": "string"}}}}},
+)
 async def export_cup_code_batch(
     batch_no: Annotated[BatchNo, Query(alias="batchNo")],
     actor: CurrentStaff,
     context: Context,
     session: Transaction,
     now: Now,
-) -> CsvResponse:
+) -> StreamingResponse:
     """The file for the cup printer, without revoked codes. Print `url` as the QR code."""
     await batches.record_export(session, batch_no=batch_no, actor=actor, now=now)
-    return CsvResponse(
+    return StreamingResponse(
         batches.stream_batch_csv(
             context.database, batch_no=batch_no, public_base_url=context.settings.public_base_url
         ),
+        media_type="text/csv",
         headers={"Content-Disposition": 'attachment; filename="cup-codes.csv"'},
     )
 

@@ -8,14 +8,19 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.catalogue.queries import build_variety_summary
+from lanyuan.core.errors import RateLimitedError
 from lanyuan.core.rate_limits import RateLimit
 from lanyuan.verification.schemas import VerificationRead, VerificationResult
 
 UNKNOWN_CODE_LIMIT = RateLimit("unknown cup codes", max_hits=30, window=timedelta(minutes=1))
 
-# Returns no row for an unknown code, and none for any new query of a client at its limit.
+# Always one row. `query_count` is null for an unknown code, and for any new query of a limited
+# client.
 _COUNT_QUERY = text("""
-    WITH replayed AS (
+    WITH limited AS (
+        SELECT max(expires_at) AS retry_at FROM rate_limit_counters
+        WHERE key = :limit_key AND hit_count >= :max_hits AND expires_at > :now
+    ), replayed AS (
         SELECT query_count, is_revoked FROM code_queries
         WHERE code = :code AND idempotency_key = :idempotency_key
     ), counted AS (
@@ -23,10 +28,7 @@ _COUNT_QUERY = text("""
         SET query_count = query_count + 1, first_queried_at = coalesce(first_queried_at, :now)
         WHERE code = :code
             AND NOT EXISTS (SELECT FROM replayed)
-            AND NOT EXISTS (
-                SELECT FROM rate_limit_counters
-                WHERE key = :limit_key AND hit_count >= :max_hits AND expires_at > :now
-            )
+            AND (SELECT retry_at FROM limited) IS NULL
         RETURNING query_count, revoked_at IS NOT NULL AS is_revoked, first_queried_at
     ), stored AS (
         INSERT INTO code_queries (code, idempotency_key, query_count, is_revoked, created_at)
@@ -36,15 +38,17 @@ _COUNT_QUERY = text("""
         SELECT * FROM counted UNION ALL SELECT *, NULL FROM replayed
     )
     SELECT
-        outcome.query_count, outcome.is_revoked,
+        limited.retry_at, outcome.query_count, outcome.is_revoked,
         coalesce(outcome.first_queried_at, auth_codes.first_queried_at) AS first_queried_at,
         auth_codes.batch_no, auth_codes.nursery_name, auth_codes.produced_on, auth_codes.variety_id,
         varieties.name, varieties.colour, varieties.patented, varieties.image_ids[1] AS image_id,
         varieties.series_id, series.name AS series_name
-    FROM outcome
-    JOIN auth_codes ON auth_codes.code = :code
-    JOIN varieties ON varieties.id = auth_codes.variety_id
-    JOIN series ON series.id = varieties.series_id
+    FROM limited LEFT JOIN (
+        outcome
+        JOIN auth_codes ON auth_codes.code = :code
+        JOIN varieties ON varieties.id = auth_codes.variety_id
+        JOIN series ON series.id = varieties.series_id
+    ) ON true
 """)
 
 
@@ -70,11 +74,14 @@ async def verify_code(
     }
     connection = await session.connection()
     try:
-        row = (await connection.execute(_COUNT_QUERY, parameters)).one_or_none()
+        row = (await connection.execute(_COUNT_QUERY, parameters)).one()
     except IntegrityError:
         # A concurrent call stored the same key first, which rolled this count back.
-        row = (await connection.execute(_COUNT_QUERY, parameters)).one_or_none()
-    if row is None:
+        row = (await connection.execute(_COUNT_QUERY, parameters)).one()
+    if row.query_count is None:
+        if row.retry_at is not None:
+            message = f"The client queried {UNKNOWN_CODE_LIMIT.max_hits} unknown codes in a minute."
+            raise RateLimitedError(message, retry_at=row.retry_at, now=now)
         await UNKNOWN_CODE_LIMIT.record_hit(session, subject=client_address, now=now)
         return VerificationRead(result=VerificationResult.NOT_FOUND, code=code)
     return VerificationRead(

@@ -1,6 +1,11 @@
 import re
+from dataclasses import replace
 
 import pytest
+from httpx import ASGITransport, AsyncClient
+
+from lanyuan.app import create_app
+from lanyuan.core.database import Database
 
 FORM = {"idempotencyKey": "page-1"}
 ENGLISH = {"lang": "en"}
@@ -84,3 +89,12 @@ async def test_page_shares_the_limit_of_the_api(client, code, guess_codes):
     response = await client.post(f"/v/{code}", params=ENGLISH, data=FORM)
     assert (response.status_code, response.headers["retry-after"]) == (429, "60")
     assert "Too many attempts" in response.text
+
+
+async def test_database_outage_offers_a_retry_with_the_same_key(context, tmp_path):
+    unreachable = Database(f"postgresql:///lanyuan?host={tmp_path}", pool_size=1)
+    transport = ASGITransport(create_app(replace(context, database=unreachable)))
+    async with AsyncClient(transport=transport, base_url="http://api") as client:
+        response = await client.post("/v/ZZ000000000000", params=ENGLISH, data=FORM)
+    assert (response.status_code, "The check did not finish" in response.text) == (503, True)
+    assert 'value="page-1"' in response.text

@@ -1,9 +1,10 @@
 import asyncio
 from collections import Counter
 
+import psycopg
 import pytest
 from httpx import ASGITransport, AsyncClient
-from sqlalchemy import select
+from sqlalchemy import event, select
 
 from lanyuan.verification.models import AuthCode
 from tests.support import wait_until_blocked
@@ -128,6 +129,19 @@ async def test_limited_query_does_not_count(client, code, guess_codes, get_query
     await guess_codes(30)
     await client.get(f"/verify/{code}")
     assert await get_query_count(code) == 0
+
+
+async def test_limit_that_ends_during_a_query_does_not_make_a_real_code_unknown(
+    client, code, guess_codes, database, database_url
+):
+    def delete_counters(*_arguments):
+        with psycopg.connect(database_url) as connection:
+            connection.execute("DELETE FROM rate_limit_counters")
+
+    await guess_codes(30)
+    engine = database.autocommit_engine.sync_engine
+    event.listen(engine, "after_cursor_execute", delete_counters, once=True)
+    assert (await client.get(f"/verify/{code}")).status_code == 429
 
 
 async def test_real_codes_do_not_count_toward_the_limit(client, code, guess_codes):
