@@ -19,8 +19,8 @@ const SOURCE_APPLICATION = 'com.lanyuan.app';
 /**
  * Builds one link per map app of `platform`, in the order to offer them.
  *
- * Amap and Baidu links state that their coordinates are WGS-84. The others cannot state a datum,
- * and maps of mainland China read them as GCJ-02, so those are converted.
+ * The Amap and Baidu app links state that their coordinates are WGS-84. The other links are read
+ * as GCJ-02 in mainland China, so their coordinates are converted.
  */
 export function buildMapLinks(
   destination: Destination,

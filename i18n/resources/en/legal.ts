@@ -5,7 +5,7 @@ export const legal = {
     introduction:
       'Before you start, here is how the app uses your information.',
     details:
-      'We keep only what you enter to apply, sign in and order. There is no advertising or tracking.',
+      'We keep what is needed for your application, account and orders. There is no advertising or tracking.',
     permissions:
       'Camera, photos, Bluetooth and notifications are asked for only when you use them.',
     components:
@@ -58,19 +58,19 @@ export const legal = {
       },
       recipients: {
         heading: 'Who else receives your information',
-        body: 'Your franchise manager and our back-office staff see your application, account and orders. Nurseries and carriers receive the contact and address needed to deliver an order. Our SMS provider receives your mobile number to send a code, and our mail provider carries notices to our staff. We disclose information to authorities only where the law requires it.',
+        body: 'Your franchise manager and our back-office staff see your application, account and orders. Nurseries and carriers receive the contact and address needed to deliver an order. Our SMS provider receives your mobile number to send a code, and our mail provider carries applications and purchase requests to our staff. We disclose information to authorities only where the law requires it.',
       },
       retention: {
         heading: 'How long we keep it',
         body: [
-          'We keep an application until you ask us to delete it or we no longer need it to follow up, and account information while your account exists. Orders and payment records are kept after that for as long as accounting and tax law requires.',
+          'We keep an application until you ask us to delete it or we no longer need it to follow up, account information while your account exists, and notifications for 180 days. After you delete your account, orders and payment records are kept without your name or contact details, for as long as accounting and tax law requires.',
           'Information travels encrypted, passwords are stored only as hashes, and changes made by staff are logged.',
         ].join('\n'),
       },
       rights: {
         heading: 'Your rights',
         body: [
-          'You can see and edit your addresses, change your password and ask to delete your account under Me. You can withdraw your consent at the end of this page, which turns off the camera and the map.',
+          'You can see and edit your addresses, change your password and delete your account under Me. You can withdraw your consent at the end of this page, which turns off the camera and the map.',
           'To get a copy of your information, correct it, delete an application or make a complaint, contact us. We reply within 15 working days.',
         ].join('\n'),
       },
