@@ -1,6 +1,6 @@
 /** The rules that a release bundle must meet. Each function returns one message per violation. */
 
-export const MAX_BYTECODE_SIZE = 7_500_000;
+const MAX_BYTECODE_SIZE = 7_500_000;
 
 const DEVELOPMENT_ONLY_PATH =
   /^(dev|e2e|__tests__|scripts)\/|node_modules\/(react-native-web|react-dom)\//;
