@@ -5,8 +5,6 @@ const SYSTEM_SCHEMES = ['http', 'https', 'tel', 'mailto'];
 
 export const MAP_APP_SCHEMES = ['amapuri', 'iosamap', 'baidumap', 'geo'];
 
-export type LinksStandIn = ReturnType<typeof createLinksStandIn>;
-
 export function createLinksStandIn() {
   const state = createObservable({
     installedSchemes: MAP_APP_SCHEMES,

@@ -3,8 +3,6 @@ import type { MapPreviewProps } from '../../services/device/map';
 import { MapScene } from './MapScene';
 import { createObservable, useObservable } from './observable';
 
-export type MapStandIn = ReturnType<typeof createMapStandIn>;
-
 export function createMapStandIn() {
   const state = createObservable({ hasToken: true, shouldFail: false });
 

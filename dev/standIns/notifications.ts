@@ -4,10 +4,6 @@ import type {
 } from '../../services/device/notifications';
 import { createObservable } from './observable';
 
-export type NotificationsStandIn = ReturnType<
-  typeof createNotificationsStandIn
->;
-
 export function createNotificationsStandIn() {
   const state = createObservable({ shown: [] as LocalNotification[] });
   const pressListeners = new Set<(data: Record<string, string>) => void>();

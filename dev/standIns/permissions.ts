@@ -8,8 +8,6 @@ import { createObservable } from './observable';
 /** `undetermined` is granted at the first request; `denied` is refused at every request. */
 export type SimulatedStatus = PermissionStatus | 'undetermined';
 
-export type PermissionsStandIn = ReturnType<typeof createPermissionsStandIn>;
-
 export function createPermissionsStandIn() {
   const statuses = createObservable<Record<PermissionName, SimulatedStatus>>({
     camera: 'granted',

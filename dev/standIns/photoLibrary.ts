@@ -1,8 +1,6 @@
 import type { PhotoLibrary } from '../../services/device/photoLibrary';
 import { createObservable } from './observable';
 
-export type PhotoLibraryStandIn = ReturnType<typeof createPhotoLibraryStandIn>;
-
 export function createPhotoLibraryStandIn() {
   const state = createObservable({
     savedUrls: [] as string[],

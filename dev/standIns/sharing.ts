@@ -1,8 +1,6 @@
 import type { SharedFile, SharingService } from '../../services/device/sharing';
 import { createObservable } from './observable';
 
-export type SharingStandIn = ReturnType<typeof createSharingStandIn>;
-
 export function createSharingStandIn() {
   const state = createObservable({
     clipboardText: '',
