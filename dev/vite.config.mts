@@ -59,5 +59,10 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
   },
-  server: { host: '127.0.0.1', port: 5173, strictPort: true },
+  server: {
+    host: '127.0.0.1',
+    port: 5173,
+    strictPort: true,
+    warmup: { clientFiles: ['./app.tsx'] },
+  },
 }));

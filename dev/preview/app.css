@@ -13,12 +13,9 @@ body,
   flex-direction: column;
 }
 
-/* A phone has overlay scroll indicators and draws no focus ring on a field. */
+/* A phone has overlay scroll indicators and draws no focus ring. */
 body:not(.shell) * {
   scrollbar-width: none;
-}
-
-body:not(.shell) :is(input, textarea) {
   outline: none;
 }
 

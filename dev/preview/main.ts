@@ -10,5 +10,9 @@ const isPanelEnabled =
 if (isPanelEnabled) {
   import('./shell').then(({ mountShell }) => mountShell());
 } else {
-  import('./app').then(({ mountApp }) => mountApp());
+  // A phone has its fonts before the first frame.
+  const fonts = Array.from(document.fonts, font => font.load());
+  Promise.all([import('./app'), Promise.allSettled(fonts)]).then(
+    ([{ mountApp }]) => mountApp(),
+  );
 }
