@@ -33,8 +33,8 @@ export const finance = {
     reversal: '{{kind}} reversed',
     intoEscrow: 'Into escrow',
     outOfEscrow: 'Out of escrow',
-    totalIn: 'In {{amount}}',
-    totalOut: 'Out {{amount}}',
+    totalIn: 'In\u00a0{{amount}}',
+    totalOut: 'Out\u00a0{{amount}}',
   },
   statement: {
     share: 'Share a monthly statement',
