@@ -4,6 +4,7 @@ from typing import NoReturn, TypeVar
 
 import psycopg
 import typer
+from psycopg.errors import UndefinedColumn, UndefinedTable
 from pydantic import ValidationError
 from sqlalchemy import exc
 
@@ -36,6 +37,10 @@ def run_action(command: typer.Context, action: Callable[[AppContext], Awaitable[
         exit_with_errors("A record changed during the command; run it again.")
     except (exc.OperationalError, psycopg.OperationalError):
         exit_with_errors("The database is unavailable; check PostgreSQL and DATABASE_URL.")
+    except exc.ProgrammingError as error:
+        if not isinstance(error.orig, UndefinedTable | UndefinedColumn):
+            raise
+        exit_with_errors("The database is not migrated; run `alembic upgrade head`.")
     except OSError as error:
         exit_with_errors(str(error))
 

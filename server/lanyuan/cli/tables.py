@@ -47,7 +47,7 @@ def import_table(
     if summary.ignored_columns:
         typer.echo(f"Ignored columns: {', '.join(summary.ignored_columns)}")
     typer.echo(
-        f"{summary.row_count} rows: {summary.created_count} created, "
+        f"Rows: {summary.created_count} created, "
         f"{summary.updated_count} updated, {summary.unchanged_count} unchanged."
     )
     if dry_run:
@@ -64,6 +64,8 @@ def export_table(
     """Write a table to standard output, as CSV that imports back unchanged."""
 
     async def write_chunks(context: AppContext) -> None:
+        async with context.database.transaction() as session:
+            await service.record_export(session, kind=kind, actor=OPERATOR, now=context.clock.now())
         async with aclosing(
             service.export_table(context.database, kind=kind, language=language)
         ) as chunks:

@@ -2,10 +2,13 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query, Request
 from fastapi.responses import StreamingResponse
+from starlette.requests import ClientDisconnect
 
 from lanyuan.auth.dependencies import CurrentStaff
-from lanyuan.core.dependencies import Context, Now
+from lanyuan.core.dependencies import Context, Now, Transaction
+from lanyuan.core.error_codes import FieldCode
 from lanyuan.core.error_responses import declare_errors
+from lanyuan.core.errors import InvalidFieldsError
 from lanyuan.imports import service
 from lanyuan.imports.child_process import ImportJob, import_in_child_process
 from lanyuan.imports.schemas import (
@@ -42,7 +45,10 @@ async def import_table(
     job = ImportJob(
         database_url=context.settings.database_url, kind=kind, options=options, actor=actor, now=now
     )
-    return await import_in_child_process(job, request.stream())
+    try:
+        return await import_in_child_process(job, request.stream())
+    except ClientDisconnect as error:
+        raise InvalidFieldsError({"body": FieldCode.INVALID}, "The upload was cut off.") from error
 
 
 @admin_router.get(
@@ -51,9 +57,15 @@ async def import_table(
     responses={200: {"content": {"text/csv": {"schema": {"type": "string"}}}}},
 )
 async def export_table(
-    kind: TableKind, context: Context, language: HeaderLanguage = HeaderLanguage.ENGLISH
+    kind: TableKind,
+    actor: CurrentStaff,
+    context: Context,
+    session: Transaction,
+    now: Now,
+    language: HeaderLanguage = HeaderLanguage.ENGLISH,
 ) -> StreamingResponse:
     """A CSV file that imports back unchanged. `language` is that of its header."""
+    await service.record_export(session, kind=kind, actor=actor, now=now)
     return StreamingResponse(
         service.export_table(context.database, kind=kind, language=language),
         media_type="text/csv",

@@ -6,6 +6,7 @@ from datetime import datetime
 from typing import BinaryIO
 
 from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.core.audit import Actor, record_audit
 from lanyuan.core.csv_export import CSV_BOM, format_csv_rows
@@ -87,6 +88,12 @@ async def import_file(
         if options.dry_run:
             await session.rollback()
     return summary
+
+
+async def record_export(
+    session: AsyncSession, *, kind: TableKind, actor: Actor, now: datetime
+) -> None:
+    await record_audit(session, actor=actor, action=f"{kind}.export", subject_id=None, now=now)
 
 
 async def export_table(

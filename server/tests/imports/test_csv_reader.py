@@ -31,7 +31,7 @@ def read_issues(content):
 @given(
     names=st.lists(st.text('兰a1,;\t"\n ').map(lambda text: f"a{text}z"), max_size=5),
     header=st.sampled_from(
-        [["name", "unit_price"], [" NAME", "Unit Price "], ["名称*", "单价（元）"]]
+        [["name", "unit_price"], [" NAME", "Unit Price "], ["名称 / Name*", "单价（元）"]]
     ),
     titles=st.lists(
         st.sampled_from([[], ["", ""], ["2027 价格表"], ["name"], ["a, b; c"]]), max_size=3
@@ -94,12 +94,13 @@ def test_header_repeated_on_a_later_page_is_skipped():
     [
         ("", "no header"),
         ("name,cost", r"lacks unit_price \(单价\)"),
+        ("name,单价（分）", "lacks unit_price"),
         ("name,unit_price,单价", "twice"),
         ("name,unit_price,unti", r"rename it to one of unit \(单位\)"),
         ("name,unit_price\n" + '"\n",' * 30_000, "exceeds 100,000 characters"),
         (b"\xd0\xcf\x11\xe0", "XLS"),
     ],
-    ids=["empty", "missing", "repeated", "misspelt", "long row", "xls"],
+    ids=["empty", "missing", "other unit", "repeated", "misspelt", "long row", "xls"],
 )
 def test_unreadable_file_names_the_cause(content, expected_message):
     with pytest.raises(InvalidFileError, match=expected_message):

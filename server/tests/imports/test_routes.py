@@ -58,3 +58,9 @@ async def test_export_is_a_csv_attachment(staff_client, factory):
     assert response.headers["content-disposition"] == 'attachment; filename="catalogue.csv"'
     assert response.text.startswith('\ufeff"系列"')
     assert "大花" in response.text
+
+
+async def test_export_is_audited(tables, staff_client):
+    await staff_client.get("/admin/exports/growers")
+
+    assert await tables.load_records(select(AuditRecord.action)) == ["growers.export"]

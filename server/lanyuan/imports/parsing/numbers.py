@@ -11,6 +11,7 @@ DECIMAL_PATTERNS = (
     re.compile(r"([0-9]{0,12}|[1-9][0-9]{0,2}(?:,[0-9]{3}){1,3})(?:\.([0-9]{1,2}))?"),
     re.compile(r"([0-9]{1,12}|[1-9][0-9]{0,2}(?:\.[0-9]{3}){1,3}),([0-9]{1,2})"),
 )
+WHOLE_NUMBER = re.compile(r"(\d+)\.0+")
 GROUPING_SPACE = re.compile(r"(?<=\d) (?=\d{3}(?!\d))")
 
 
@@ -30,13 +31,18 @@ def parse_integer(text: str) -> int:
     return hundredths // 100
 
 
-def parse_digit_text(text: str) -> str:
-    """Return a phone number or code that a spreadsheet may have stored as a number."""
+def reject_rounded(text: str) -> str:
+    """Return `text` unless a spreadsheet has put it into scientific notation."""
     if SCIENTIFIC_NOTATION.fullmatch(text):
         raise ValueError(
             "the spreadsheet has rounded this value; format the column as text and enter it again"
         )
-    number = re.fullmatch(r"(\d+)\.0+", text)
+    return text
+
+
+def parse_digit_text(text: str) -> str:
+    """Return a phone number or code that a spreadsheet may have stored as a number."""
+    number = WHOLE_NUMBER.fullmatch(reject_rounded(text))
     return number[1] if number else text
 
 

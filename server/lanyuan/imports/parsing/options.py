@@ -13,7 +13,9 @@ BOOLEANS = {
 STAGES = {
     **{stage.value: stage for stage in Stage},
     "瓶苗": Stage.FLASK,
+    "中苗": Stage.SEEDLING,
     "种苗": Stage.SEEDLING,
+    "成苗": Stage.MATURE,
     "成熟苗": Stage.MATURE,
 }
 PERMISSIONS: dict[str, tuple[Permission, ...]] = {

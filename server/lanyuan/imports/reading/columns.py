@@ -12,6 +12,10 @@ NumberedRow = tuple[int, list[str]]
 
 MAX_HEADER_ROW = 100
 HEADER_HINT = re.compile(r"\(.*?\)|\[.*?\]|【.*?】")
+# A hint such as `(分)` or `(万元)` changes what the numbers mean, so it is not ignored.
+FOREIGN_UNIT = re.compile(
+    r"[(\[【](?:分|角|[百千万].*|fen|cents?|usd|美元|\$)[)\]】]", re.IGNORECASE
+)
 # Row numbers and remarks, which staff keep beside the data, and the links of a printer export.
 ANNOTATION_HEADERS = frozenset(
     {"", "url", "no", "序号", "note", "notes", "remark", "remarks", "备注"}
@@ -30,6 +34,11 @@ class Column:
     is_header_required: bool = False
     is_value_required: bool = False
     is_secret: bool = False
+
+    @property
+    def labels(self) -> tuple[str, ...]:
+        english, chinese = self.english_header, self.chinese_header
+        return english, chinese, english + chinese, chinese + english, *self.aliases
 
     @property
     def is_required(self) -> bool:
@@ -58,17 +67,10 @@ class Table:
     rows: Iterator[NumberedRow]
 
 
-def normalize_label(text: str) -> str:
-    """Reduce a header or an option's name to its letters and digits, in lower case."""
-    return re.sub(r"[\W_]", "", unicodedata.normalize("NFKC", text)).casefold()
-
-
 def find_header(rows: Iterable[NumberedRow], columns: Sequence[Column]) -> Header | None:
     """Return the first row that has every required column, else the row that has the most."""
     columns_by_label = {
-        normalize_label(label): column
-        for column in columns
-        for label in (column.english_header, column.chinese_header, *column.aliases)
+        _normalize_label(label): column for column in columns for label in column.labels
     }
     best_header = None
     for row_number, cells in islice(rows, MAX_HEADER_ROW):
@@ -118,8 +120,16 @@ def _trim_cells(cells: list[str]) -> list[str]:
     return trimmed
 
 
+def _normalize_label(text: str) -> str:
+    """Reduce a header to its letters and digits, in lower case."""
+    return re.sub(r"[\W_]", "", unicodedata.normalize("NFKC", text)).casefold()
+
+
 def _normalize_header(cell: str) -> str:
-    return normalize_label(HEADER_HINT.sub("", unicodedata.normalize("NFKC", cell[:100])))
+    text = unicodedata.normalize("NFKC", cell[:100])
+    if FOREIGN_UNIT.search(text):
+        return text
+    return _normalize_label(HEADER_HINT.sub("", text))
 
 
 def _format_columns(columns: Iterable[Column]) -> str:

@@ -6,7 +6,7 @@ from lanyuan.core.csv_export import CsvCell
 from lanyuan.core.errors import ConflictError
 from lanyuan.growers.schemas import GrowerCreate, GrowerUpdate
 from lanyuan.growers.service import create_grower, update_grower
-from lanyuan.imports.parsing.numbers import parse_digit_text
+from lanyuan.imports.parsing.numbers import parse_digit_text, reject_rounded
 from lanyuan.imports.parsing.options import format_boolean, parse_boolean, parse_permissions
 from lanyuan.imports.reading.columns import Column
 from lanyuan.imports.reading.rows import RowSource
@@ -30,7 +30,7 @@ COLUMNS = (
     Column("manager_email", "manager_email", "经理邮箱"),
     Column("permissions", "permissions", "权限", parse_permissions),
     Column("app_access", "app_access", "允许登录", parse_boolean),
-    Column("password", "password", "初始密码", aliases=("密码",), is_secret=True),
+    Column("password", "password", "初始密码", reject_rounded, ("密码",), is_secret=True),
 )
 UPDATABLE_FIELDS = [name for name in GrowerUpdate.model_fields if name != "password"]
 _SELECT_GROWERS = select(User).where(User.deleted_at.is_(None)).order_by(User.id)
