@@ -1,12 +1,11 @@
-from enum import StrEnum
-
 from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lanyuan.core.models import Entity
+from lanyuan.core.schemas import TextEnum
 
 
-class Size(StrEnum):
+class Size(TextEnum):
     """The diameter of the pot cup, in inches."""
 
     SMALL = "1.7"
@@ -14,7 +13,7 @@ class Size(StrEnum):
     LARGE = "3.5"
 
 
-class Stage(StrEnum):
+class Stage(TextEnum):
     FLASK = "flask"
     SEEDLING = "seedling"
     MATURE = "mature"

@@ -1,12 +1,13 @@
 from collections.abc import Mapping
 from functools import lru_cache
-from typing import Any
+from typing import Any, cast
 
 import psycopg
 from psycopg.rows import dict_row
 from pydantic_core import from_json, to_json
-from sqlalchemy import URL, Dialect, Select, event, exc, make_url
+from sqlalchemy import URL, Dialect, PoolProxiedConnection, Select, event, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
+from sqlalchemy.util import greenlet_spawn
 
 from lanyuan.core.pool import FairPool, reject_closed_connection
 
@@ -51,6 +52,21 @@ def _compile_statement(statement: AnySelect, dialect: Dialect) -> tuple[str, dic
     return compiled.string, dict(compiled.params)
 
 
+async def _fetch_and_release(
+    connection: PoolProxiedConnection, sql: str, parameters: Mapping[str, Any]
+) -> list[dict[str, Any]]:
+    driver_connection = cast("psycopg.AsyncConnection", connection.driver_connection)
+    try:
+        cursor = await driver_connection.cursor(row_factory=dict_row).execute(sql, parameters)
+        rows = await cursor.fetchall()
+    except BaseException:
+        # The pool has not seen the failure, and must not reuse a broken connection.
+        await greenlet_spawn(connection.invalidate)
+        raise
+    connection.close()
+    return rows
+
+
 class Database:
     """Two connection pools: one for transactions, one that saves the BEGIN and COMMIT round trips.
 
@@ -77,19 +93,11 @@ class Database:
         constant without `in_()`, and an enum column arrives as plain text.
         """
         sql, constants = _compile_statement(statement, self.autocommit_engine.dialect)
-        async with self.autocommit_engine.connect() as connection:
-            driver_connection: Any = (await connection.get_raw_connection()).driver_connection
-            cursor = driver_connection.cursor(row_factory=dict_row)
-            try:
-                await cursor.execute(sql, {**constants, **parameters})
-            except BaseException as error:
-                # The pool has not seen the failure, and must not reuse a broken connection.
-                await connection.invalidate()
-                if isinstance(error, psycopg.OperationalError):
-                    raise exc.OperationalError(sql, None, error) from error
-                raise
-            rows: list[dict[str, Any]] = await cursor.fetchall()
-            return rows
+        try:
+            connection = await self.autocommit_engine.raw_connection()
+            return await _fetch_and_release(connection, sql, {**constants, **parameters})
+        except psycopg.OperationalError as error:
+            raise exc.OperationalError(sql, None, error) from error
 
     async def close(self) -> None:
         await self.engine.dispose()

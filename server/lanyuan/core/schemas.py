@@ -1,8 +1,20 @@
+from enum import StrEnum
 from typing import Any, Self
 
-from pydantic import BaseModel, ConfigDict
+from pydantic import BaseModel, ConfigDict, GetCoreSchemaHandler
 from pydantic.alias_generators import to_camel
+from pydantic_core import CoreSchema, core_schema
 from sqlalchemy import Row
+
+
+class TextEnum(StrEnum):
+    """Serialises as the string that it is. pydantic's default reads `.value`, which is slow."""
+
+    @classmethod
+    def __get_pydantic_core_schema__(cls, source: Any, handler: GetCoreSchemaHandler) -> CoreSchema:
+        schema = handler(source)
+        schema["serialization"] = core_schema.simple_ser_schema("str")
+        return schema
 
 
 class Schema(BaseModel):

@@ -1,21 +1,21 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Request
 
 from lanyuan.auth.dependencies import ShopGrower
 from lanyuan.core.dependencies import Autocommit, Context, Now
 from lanyuan.core.pagination import Page
+from lanyuan.core.query_parameters import QueryParser
 from lanyuan.shop import service
 from lanyuan.shop.schemas import ShopFilters, ShopItem, ShopQuery
+
+_QUERY_PARSER = QueryParser(ShopQuery)
 
 router = APIRouter(tags=["shop"])
 
 
-@router.get("/shop")
-async def list_shop_items(
-    query: Annotated[ShopQuery, Query()], grower: ShopGrower, context: Context
-) -> Page[ShopItem]:
+@router.get("/shop", openapi_extra=_QUERY_PARSER.openapi_extra)
+async def list_shop_items(request: Request, grower: ShopGrower, context: Context) -> Page[ShopItem]:
     """The specs that are bound to the grower, at the grower's prices."""
+    query = _QUERY_PARSER.parse_query(request)
     return await service.list_items(
         context.database, user_id=grower.id, query=query, now=context.clock.now()
     )
