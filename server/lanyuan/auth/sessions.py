@@ -12,6 +12,7 @@ from lanyuan.auth.models import AuthSession, Realm
 from lanyuan.core.audit import Actor
 from lanyuan.core.context import AppContext
 from lanyuan.core.database import AnySelect
+from lanyuan.core.direct_reads import fetch_rows
 from lanyuan.core.error_codes import ErrorCode
 from lanyuan.core.errors import ForbiddenError, UnauthorizedError
 from lanyuan.users.models import StaffAccount, User
@@ -113,7 +114,7 @@ async def _read_owner(
 ) -> dict[str, Any]:
     session_id = get_session_id(context, token=token, realm=realm)
     parameters = {"session_id": session_id, "now": context.clock.now()}
-    rows = await context.database.fetch_rows(statement, parameters)
+    rows = await fetch_rows(context.database, statement, parameters)
     if not rows:
         raise _build_token_error()
     return rows[0]

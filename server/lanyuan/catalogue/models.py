@@ -1,4 +1,4 @@
-from sqlalchemy import ForeignKey, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from lanyuan.core.models import Entity
@@ -40,6 +40,10 @@ class Variety(Entity):
     colour: Mapped[str] = mapped_column(default="")
     cultivation_notes: Mapped[str] = mapped_column(default="")
     patented: Mapped[bool] = mapped_column(default=False)
+    # Stored, because normalising every row made a search several times slower.
+    search_text: Mapped[str] = mapped_column(
+        Computed("lower(normalize(name || ' ' || colour, NFKC))", persisted=True)
+    )
 
 
 class Spec(Entity):

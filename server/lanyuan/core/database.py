@@ -1,13 +1,8 @@
-from collections.abc import Mapping
-from functools import lru_cache
-from typing import Any, cast
+from typing import Any
 
-import psycopg
-from psycopg.rows import dict_row
 from pydantic_core import from_json, to_json
-from sqlalchemy import URL, Dialect, PoolProxiedConnection, Select, event, exc, make_url
+from sqlalchemy import URL, Select, event, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, async_sessionmaker, create_async_engine
-from sqlalchemy.util import greenlet_spawn
 
 from lanyuan.core.pool import FairPool, reject_closed_connection
 
@@ -46,27 +41,6 @@ def _create_engine(database_url: str, pool_size: int, **options: Any) -> AsyncEn
     return engine
 
 
-@lru_cache(maxsize=512)
-def _compile_statement(statement: AnySelect, dialect: Dialect) -> tuple[str, dict[str, Any]]:
-    compiled = statement.compile(dialect=dialect)
-    return compiled.string, dict(compiled.params)
-
-
-async def _fetch_and_release(
-    connection: PoolProxiedConnection, sql: str, parameters: Mapping[str, Any]
-) -> list[dict[str, Any]]:
-    driver_connection = cast("psycopg.AsyncConnection", connection.driver_connection)
-    try:
-        cursor = await driver_connection.cursor(row_factory=dict_row).execute(sql, parameters)
-        rows = await cursor.fetchall()
-    except BaseException:
-        # The pool has not seen the failure, and must not reuse a broken connection.
-        await greenlet_spawn(connection.invalidate)
-        raise
-    connection.close()
-    return rows
-
-
 class Database:
     """Two connection pools: one for transactions, one that saves the BEGIN and COMMIT round trips.
 
@@ -83,21 +57,6 @@ class Database:
         self.autocommit = async_sessionmaker(
             self.autocommit_engine, expire_on_commit=False, autoflush=False
         )
-
-    async def fetch_rows(
-        self, statement: AnySelect, parameters: Mapping[str, Any]
-    ) -> list[dict[str, Any]]:
-        """Read with about half the CPU time of a session, for the routes that are called most.
-
-        SQLAlchemy compiles `statement` once and the driver runs it, so the statement must be a
-        constant without `in_()`, and an enum column arrives as plain text.
-        """
-        sql, constants = _compile_statement(statement, self.autocommit_engine.dialect)
-        try:
-            connection = await self.autocommit_engine.raw_connection()
-            return await _fetch_and_release(connection, sql, {**constants, **parameters})
-        except psycopg.OperationalError as error:
-            raise exc.OperationalError(sql, None, error) from error
 
     async def close(self) -> None:
         await self.engine.dispose()

@@ -10,6 +10,7 @@ from sqlalchemy import BigInteger, Label, SQLColumnExpression, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.core.database import AnySelect, Database
+from lanyuan.core.direct_reads import fetch_rows
 from lanyuan.core.error_codes import FieldCode
 from lanyuan.core.errors import InvalidFieldsError
 from lanyuan.core.schemas import Schema
@@ -119,10 +120,10 @@ async def fetch_page_directly(
     page_type: type[Page[ItemT]],
     parameters: Mapping[str, Any],
 ) -> Page[ItemT]:
-    """`fetch_page` through `Database.fetch_rows`, for columns that match the item's fields."""
+    """`fetch_page` through `fetch_rows`, for columns that match the item's fields."""
     page_statement = _build_page_statement(statement, keyset, bool(query.cursor))
     values = {**parameters, **_build_page_parameters(keyset, query)}
-    rows = await database.fetch_rows(page_statement, values)
+    rows = await fetch_rows(database, page_statement, values)
     next_cursor = keyset.encode_cursor(rows[query.limit - 1]) if len(rows) > query.limit else None
     page = {"items": rows[: query.limit], "next_cursor": next_cursor}
     return page_type.model_validate(page, by_alias=False, by_name=True)

@@ -1,5 +1,6 @@
 from dataclasses import dataclass
 from datetime import datetime
+from typing import cast
 
 from sqlalchemy import bindparam, insert, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -7,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lanyuan.addresses.models import Address
 from lanyuan.core.audit import Actor, record_audit
 from lanyuan.core.database import Database
+from lanyuan.core.direct_reads import fetch_session_rows
 from lanyuan.core.error_codes import FieldCode
 from lanyuan.core.errors import IllegalTransitionError, InvalidFieldsError, NotFoundError
 from lanyuan.core.history import build_event
@@ -70,23 +72,20 @@ async def list_requests(
 
 async def get_request(session: AsyncSession, *, user_id: int, request_id: int) -> RequestRead:
     parameters = {"user_id": user_id, "request_id": request_id}
-    row = (await session.execute(_READ_REQUEST, parameters)).first()
-    if row is None:
+    rows = await fetch_session_rows(session, _READ_REQUEST, parameters)
+    if not rows:
         raise NotFoundError(RESOURCE, request_id)
-    return RequestRead.model_validate(row)
+    return RequestRead.model_validate(rows[0])
 
 
 async def _copy_address(session: AsyncSession, user_id: int, address_id: int) -> StoredAddress:
-    connection = await session.connection()
     parameters = {"user_id": user_id, "address_id": address_id}
-    address = (await connection.execute(_READ_ADDRESS, parameters)).first()
-    if address is None:
+    rows = await fetch_session_rows(session, _READ_ADDRESS, parameters)
+    if not rows:
         raise InvalidFieldsError(
             {"addressId": FieldCode.NOT_FOUND}, f"Address {address_id} does not exist."
         )
-    return StoredAddress(
-        contact=address.contact, phone=address.phone, region=address.region, detail=address.detail
-    )
+    return cast(StoredAddress, rows[0])
 
 
 async def create_request(

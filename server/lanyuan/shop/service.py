@@ -3,15 +3,16 @@ from datetime import datetime
 from functools import cache
 from typing import Any
 
-from sqlalchemy import BigInteger, ColumnElement, Text, any_, bindparam, func, or_, select
+from sqlalchemy import BigInteger, ColumnElement, Text, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.catalogue.models import Series, Spec, Variety
+from lanyuan.catalogue.search import MATCHES_SEARCH, build_search_patterns
 from lanyuan.core.clock import get_month
 from lanyuan.core.database import AnySelect, Database
+from lanyuan.core.direct_reads import fetch_session_rows
 from lanyuan.core.pagination import Keyset, Page, fetch_page_directly
-from lanyuan.core.search import build_contains_pattern
 from lanyuan.media.urls import build_thumbnail_url_column
 from lanyuan.shop.models import Binding
 from lanyuan.shop.schemas import ShopFilters, ShopItem, ShopQuery, ShopSeries
@@ -51,7 +52,7 @@ _FILTERS: dict[str, ColumnElement[bool]] = {
     "stage": Spec.stage == bindparam("stage"),
     "month": (bindparam("month", type_=Text) == any_(Binding.months))
     & (bindparam("month", type_=Text) >= _CURRENT_MONTH),
-    "q": or_(Variety.name.ilike(bindparam("q")), Variety.colour.ilike(bindparam("q"))),
+    "q": MATCHES_SEARCH,
     "spec_id": Binding.spec_id == any_(bindparam("spec_id", type_=ARRAY(BigInteger))),
 }
 _KEYSET = Keyset(Spec.variety_id, Spec.size, Spec.stage)
@@ -83,15 +84,16 @@ async def list_items(
     database: Database, *, user_id: int, query: ShopQuery, now: datetime
 ) -> Page[ShopItem]:
     filters = {name: value for name in _FILTERS if (value := getattr(query, name))}
+    parameters = _build_parameters(user_id, now) | filters
     if query.q:
-        filters["q"] = build_contains_pattern(query.q)
+        parameters["patterns"] = build_search_patterns(query.q)
     return await fetch_page_directly(
         database,
         _build_items_statement(*filters),
         keyset=_KEYSET,
         query=query,
         page_type=Page[ShopItem],
-        parameters=_build_parameters(user_id, now) | filters,
+        parameters=parameters,
     )
 
 
@@ -100,8 +102,8 @@ async def quote_specs(
 ) -> dict[int, ShopItem]:
     """Return the current terms by spec id. A spec that is not bound to the grower is absent."""
     parameters = _build_parameters(user_id, now) | {"spec_id": list(spec_ids)}
-    rows = await session.execute(_build_items_statement("spec_id"), parameters)
-    return {row.spec_id: ShopItem.model_validate(row) for row in rows}
+    rows = await fetch_session_rows(session, _build_items_statement("spec_id"), parameters)
+    return {row["spec_id"]: ShopItem.model_validate(row) for row in rows}
 
 
 async def get_filters(session: AsyncSession, *, user_id: int, now: datetime) -> ShopFilters:

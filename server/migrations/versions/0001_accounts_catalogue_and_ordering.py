@@ -235,6 +235,12 @@ def upgrade() -> None:
         sa.Column("colour", sa.Text(), nullable=False),
         sa.Column("cultivation_notes", sa.Text(), nullable=False),
         sa.Column("patented", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed("lower(normalize(name || ' ' || colour, NFKC))", persisted=True),
+            nullable=False,
+        ),
         sa.ForeignKeyConstraint(["series_id"], ["series.id"], name=op.f("fk_varieties_series_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_varieties")),
         sa.UniqueConstraint("name", name=op.f("uq_varieties_name")),

@@ -5,6 +5,7 @@ from sqlalchemy import exc, func, select
 
 from lanyuan.core import database as database_module
 from lanyuan.core.database import Database
+from lanyuan.core.direct_reads import fetch_rows, fetch_session_rows
 
 READ_ONE = select(func.abs(-1).label("value"))
 
@@ -36,25 +37,36 @@ async def test_exhausted_pool_times_out_and_recovers(database_url, monkeypatch):
 
     async with database.autocommit_engine.connect():
         with pytest.raises(exc.TimeoutError):
-            await database.fetch_rows(READ_ONE, {})
+            await fetch_rows(database, READ_ONE, {})
 
-    assert await database.fetch_rows(READ_ONE, {}) == [{"value": 1}]
+    assert await fetch_rows(database, READ_ONE, {}) == [{"value": 1}]
     await database.close()
 
 
 async def test_connection_lost_during_a_direct_read_is_replaced(single_connection):
     with pytest.raises(exc.OperationalError):
-        await single_connection.fetch_rows(
-            select(func.pg_terminate_backend(func.pg_backend_pid())), {}
+        await fetch_rows(
+            single_connection, select(func.pg_terminate_backend(func.pg_backend_pid())), {}
         )
 
-    assert await single_connection.fetch_rows(READ_ONE, {}) == [{"value": 1}]
+    assert await fetch_rows(single_connection, READ_ONE, {}) == [{"value": 1}]
 
 
 async def test_cancelled_direct_read_frees_its_connection(single_connection):
-    await single_connection.fetch_rows(READ_ONE, {})
+    await fetch_rows(single_connection, READ_ONE, {})
 
     with pytest.raises(TimeoutError):
-        await asyncio.wait_for(single_connection.fetch_rows(select(func.pg_sleep(60)), {}), 0.05)
+        await asyncio.wait_for(fetch_rows(single_connection, select(func.pg_sleep(60)), {}), 0.05)
 
-    assert await single_connection.fetch_rows(READ_ONE, {}) == [{"value": 1}]
+    assert await fetch_rows(single_connection, READ_ONE, {}) == [{"value": 1}]
+
+
+async def test_connection_lost_inside_a_transaction_is_replaced(single_connection):
+    terminate = select(func.pg_terminate_backend(func.pg_backend_pid()))
+
+    with pytest.raises(exc.OperationalError):
+        async with single_connection.transaction() as session:
+            await fetch_session_rows(session, terminate, {})
+
+    async with single_connection.transaction() as session:
+        assert await fetch_session_rows(session, READ_ONE, {}) == [{"value": 1}]

@@ -74,11 +74,13 @@ async def test_filtering_by_a_past_month_matches_nothing(factory, grower, grower
         lambda variety, spec: {"q": " ｉｎｋ "},
         lambda variety, spec: {"q": "紫斑"},
         lambda variety, spec: {"q": "%"},
+        lambda variety, spec: {"q": "紫色 DROP"},
+        lambda variety, spec: {"q": "（大花）"},
     ],
 )
 async def test_filter_selects_the_matching_spec(factory, grower, grower_client, query):
     await factory.create_binding(grower)
-    variety = await factory.create_variety(name="Ink Drop 100%", colour="白底紫斑")
+    variety = await factory.create_variety(name="Ink Drop 100%（大花）", colour="白底紫斑")
     spec = await factory.create_spec(variety, size=Size.LARGE, stage=Stage.MATURE)
     await factory.create_binding(grower, spec, months=["2025-09"])
 
