@@ -2,8 +2,10 @@ from sqlalchemy import BigInteger, bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.admin.filters import build_filters
+from lanyuan.core.database import Database
+from lanyuan.core.direct_reads import fetch_rows
 from lanyuan.core.errors import NotFoundError
-from lanyuan.core.pagination import Keyset, Page, fetch_page
+from lanyuan.core.pagination import Keyset, Page, fetch_page, fetch_page_directly
 from lanyuan.ledger.models import Account, LedgerEntry, MonthTotal
 from lanyuan.ledger.schemas import (
     AccountRead,
@@ -84,21 +86,20 @@ async def read_account(session: AsyncSession, *, user_id: int) -> AccountRead:
     )
 
 
-async def list_own_entries(
-    session: AsyncSession, *, user_id: int, query: LedgerQuery
-) -> LedgerPage:
+async def list_own_entries(database: Database, *, user_id: int, query: LedgerQuery) -> LedgerPage:
     parameters = {"user_id": user_id, "type": query.type}
-    page = await fetch_page(
-        session,
+    page = await fetch_page_directly(
+        database,
         _OWN_ENTRIES_OF_TYPE if query.type else OWN_ENTRIES,
         keyset=_BY_TIME,
         query=query,
-        convert=LedgerEntryRead.model_validate,
+        page_type=Page[LedgerEntryRead],
         parameters=parameters,
     )
     months = []
     if page.items:
-        rows = await session.execute(
+        rows = await fetch_rows(
+            database,
             _MONTH_TOTALS_OF_TYPE if query.type else _MONTH_TOTALS,
             {**parameters, "first_month": page.items[-1].month, "last_month": page.items[0].month},
         )

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query, Response
 from lanyuan.admin.idempotency import Idempotent
 from lanyuan.admin.inputs import ReasonInput
 from lanyuan.auth.dependencies import AccountGrower, LedgerGrower
-from lanyuan.core.dependencies import Autocommit
+from lanyuan.core.dependencies import Autocommit, Context
 from lanyuan.core.fields import Id
 from lanyuan.core.pagination import Page
 from lanyuan.growers.service import get_grower
@@ -35,9 +35,9 @@ async def get_account(grower: AccountGrower, session: Autocommit) -> AccountRead
 
 @router.get("/ledger")
 async def list_ledger(
-    query: Annotated[LedgerQuery, Query()], grower: LedgerGrower, session: Autocommit
+    query: Annotated[LedgerQuery, Query()], grower: LedgerGrower, context: Context
 ) -> LedgerPage:
-    return await queries.list_own_entries(session, user_id=grower.id, query=query)
+    return await queries.list_own_entries(context.database, user_id=grower.id, query=query)
 
 
 @router.get(
@@ -46,11 +46,11 @@ async def list_ledger(
     responses={200: {"content": {"text/csv": {"schema": {"type": "string"}}}}},
 )
 async def get_statement(
-    query: Annotated[StatementQuery, Query()], grower: LedgerGrower, session: Autocommit
+    query: Annotated[StatementQuery, Query()], grower: LedgerGrower, context: Context
 ) -> Response:
     """One month's entries, oldest first, between the opening and the closing balance."""
     content = await build_statement(
-        session, user_id=grower.id, month=query.month, language=query.language
+        context.database, user_id=grower.id, month=query.month, language=query.language
     )
     disposition = f'attachment; filename="lanyuan-statement-{query.month}.csv"'
     return Response(content, media_type="text/csv", headers={"Content-Disposition": disposition})

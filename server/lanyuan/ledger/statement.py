@@ -5,11 +5,18 @@ from datetime import datetime
 from decimal import Decimal
 
 from sqlalchemy import BigInteger, bindparam, func, select
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.core.clock import BUSINESS_TIME_ZONE, add_months
 from lanyuan.core.csv_export import CSV_BOM, CsvCell, format_csv_rows
-from lanyuan.core.pagination import MAX_PAGE_SIZE, Keyset, PageQuery, fetch_page
+from lanyuan.core.database import Database
+from lanyuan.core.direct_reads import fetch_rows
+from lanyuan.core.pagination import (
+    MAX_PAGE_SIZE,
+    Keyset,
+    Page,
+    PageQuery,
+    fetch_page_directly,
+)
 from lanyuan.ledger.models import LedgerEntry, MonthTotal
 from lanyuan.ledger.movements import EntryType
 from lanyuan.ledger.queries import OWN_ENTRIES
@@ -50,9 +57,9 @@ _LABELS: dict[Language, dict[str, str]] = {
     },
 }
 
-_OPENING_BALANCE = select(func.sum(MonthTotal.in_fen - MonthTotal.out_fen).cast(BigInteger)).where(
-    MonthTotal.user_id == bindparam("user_id"), MonthTotal.month < bindparam("month")
-)
+_OPENING_BALANCE = select(
+    func.sum(MonthTotal.in_fen - MonthTotal.out_fen).cast(BigInteger).label("balance_fen")
+).where(MonthTotal.user_id == bindparam("user_id"), MonthTotal.month < bindparam("month"))
 _MONTH_ENTRIES = OWN_ENTRIES.where(
     LedgerEntry.at >= bindparam("start"), LedgerEntry.at < bindparam("end")
 )
@@ -60,13 +67,14 @@ _OLDEST_FIRST = Keyset(LedgerEntry.at, LedgerEntry.id)
 
 
 async def build_statement(
-    session: AsyncSession, *, user_id: int, month: str, language: Language
+    database: Database, *, user_id: int, month: str, language: Language
 ) -> str:
     labels = _LABELS[language]
-    balance_fen = await session.scalar(_OPENING_BALANCE, {"user_id": user_id, "month": month}) or 0
+    (opening,) = await fetch_rows(database, _OPENING_BALANCE, {"user_id": user_id, "month": month})
+    balance_fen = opening["balance_fen"] or 0
     opening_row = _build_balance_row(labels["opening"], balance_fen)
     chunks = [CSV_BOM, format_csv_rows([_HEADERS[language], opening_row])]
-    async for entries in _read_entry_pages(session, user_id=user_id, month=month):
+    async for entries in _read_entry_pages(database, user_id=user_id, month=month):
         rows = []
         for entry in entries:
             balance_fen += entry.amount_fen
@@ -77,7 +85,7 @@ async def build_statement(
 
 
 async def _read_entry_pages(
-    session: AsyncSession, *, user_id: int, month: str
+    database: Database, *, user_id: int, month: str
 ) -> AsyncIterator[list[LedgerEntryRead]]:
     """Other requests run between two pages, so that a large month cannot stall the process."""
     parameters = {
@@ -87,12 +95,12 @@ async def _read_entry_pages(
     }
     query = PageQuery(limit=MAX_PAGE_SIZE)
     while True:
-        page = await fetch_page(
-            session,
+        page = await fetch_page_directly(
+            database,
             _MONTH_ENTRIES,
             keyset=_OLDEST_FIRST,
             query=query,
-            convert=LedgerEntryRead.model_validate,
+            page_type=Page[LedgerEntryRead],
             parameters=parameters,
         )
         yield page.items

@@ -1,17 +1,19 @@
-from sqlalchemy import bindparam, case, select
+from sqlalchemy import bindparam, case, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.admin.filters import build_filters
+from lanyuan.core.database import Database
 from lanyuan.core.errors import NotFoundError
-from lanyuan.core.pagination import Keyset, Page, fetch_page
+from lanyuan.core.pagination import Keyset, Page, fetch_page, fetch_page_directly
 from lanyuan.orders.models import BALANCE_DUE_STATUSES, Order, OrderStatus
 from lanyuan.orders.schemas import OrderListItem, OrderQuery, OrderRead, StaffOrderQuery
 from lanyuan.production.queries import list_production_of_order
 from lanyuan.purchase_requests.models import PurchaseRequest
 
+_IS_BALANCE_DUE = or_(*(Order.status == status for status in BALANCE_DUE_STATUSES))
 _DUE_NOW = case(
     (Order.status == OrderStatus.CANCELLED, 0),
-    (Order.status.in_(BALANCE_DUE_STATUSES), Order.total_fen - Order.paid_fen),
+    (_IS_BALANCE_DUE, Order.total_fen - Order.paid_fen),
     else_=Order.deposit_fen - Order.deposit_paid_fen,
 )
 _ORDERS = select(
@@ -41,14 +43,14 @@ _KEYSET = Keyset(Order.id, descending=True)
 
 
 async def list_own_orders(
-    session: AsyncSession, *, user_id: int, query: OrderQuery
+    database: Database, *, user_id: int, query: OrderQuery
 ) -> Page[OrderListItem]:
-    return await fetch_page(
-        session,
+    return await fetch_page_directly(
+        database,
         _OWN_ORDERS_IN_STATUS if query.status else _OWN_ORDERS,
         keyset=_KEYSET,
         query=query,
-        convert=OrderListItem.model_validate,
+        page_type=Page[OrderListItem],
         parameters={"user_id": user_id, "status": query.status},
     )
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from lanyuan.admin.idempotency import Idempotent
 from lanyuan.admin.inputs import NO_NOTE, NoteInput
 from lanyuan.auth.dependencies import CurrentStaff, OrdersGrower
-from lanyuan.core.dependencies import Autocommit, Now, Transaction
+from lanyuan.core.dependencies import Autocommit, Context, Now, Transaction
 from lanyuan.core.fields import Id
 from lanyuan.core.pagination import Page
 from lanyuan.orders import queries, service
@@ -18,9 +18,9 @@ admin_router = APIRouter(tags=["orders"])
 
 @router.get("/orders")
 async def list_orders(
-    query: Annotated[OrderQuery, Query()], grower: OrdersGrower, session: Autocommit
+    query: Annotated[OrderQuery, Query()], grower: OrdersGrower, context: Context
 ) -> Page[OrderListItem]:
-    return await queries.list_own_orders(session, user_id=grower.id, query=query)
+    return await queries.list_own_orders(context.database, user_id=grower.id, query=query)
 
 
 @router.get("/orders/{order_id}")

@@ -2,8 +2,9 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.admin.filters import build_filters
+from lanyuan.core.database import Database
 from lanyuan.core.errors import NotFoundError
-from lanyuan.core.pagination import Keyset, Page, fetch_page
+from lanyuan.core.pagination import Keyset, Page, fetch_page, fetch_page_directly
 from lanyuan.orders.models import Order, OrderStatus
 from lanyuan.production.models import ProductionOrder
 from lanyuan.production.schemas import ProductionOrderRead, ProductionQuery, StaffProductionQuery
@@ -34,14 +35,14 @@ _KEYSET = Keyset(ProductionOrder.id, descending=True)
 
 
 async def list_own_production(
-    session: AsyncSession, *, user_id: int, query: ProductionQuery
+    database: Database, *, user_id: int, query: ProductionQuery
 ) -> Page[ProductionOrderRead]:
-    return await fetch_page(
-        session,
+    return await fetch_page_directly(
+        database,
         _OWN_IN_STATUS if query.status else _OWN,
         keyset=_KEYSET,
         query=query,
-        convert=ProductionOrderRead.model_validate,
+        page_type=Page[ProductionOrderRead],
         parameters={"user_id": user_id, "status": query.status},
     )
 

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 from lanyuan.admin.idempotency import Idempotent
 from lanyuan.admin.inputs import NO_NOTE, NoteInput
 from lanyuan.auth.dependencies import CurrentStaff, ProductionGrower
-from lanyuan.core.dependencies import Autocommit, Now, Transaction
+from lanyuan.core.dependencies import Autocommit, Context, Now, Transaction
 from lanyuan.core.fields import Id
 from lanyuan.core.pagination import Page
 from lanyuan.production import queries, service
@@ -25,9 +25,9 @@ admin_router = APIRouter(tags=["production"])
 
 @router.get("/production-orders")
 async def list_production_orders(
-    query: Annotated[ProductionQuery, Query()], grower: ProductionGrower, session: Autocommit
+    query: Annotated[ProductionQuery, Query()], grower: ProductionGrower, context: Context
 ) -> Page[ProductionOrderRead]:
-    return await queries.list_own_production(session, user_id=grower.id, query=query)
+    return await queries.list_own_production(context.database, user_id=grower.id, query=query)
 
 
 @router.get("/production-orders/{production_order_id}")
