@@ -30,9 +30,10 @@ function defineLabelScene(
   });
 }
 
-defineLabelScene('editor', {}, [], 'label-canvas', ({ page }) =>
-  page.getByTestId('print-copies').fill('24'),
-);
+defineLabelScene('editor', {}, [], 'label-canvas', async ({ page }) => {
+  await page.getByTestId('print-copies').fill('24');
+  await page.getByTestId('print-copies').blur();
+});
 defineLabelScene(
   'editor-empty',
   { draft: null, hasPrinter: false },

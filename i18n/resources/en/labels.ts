@@ -43,7 +43,8 @@ export const labels = {
     settings: 'Settings',
     wasReset: 'Layout reset for this paper.',
     overlapTitle: 'Some fields overlap',
-    overlapMessage: '{{names}}. Move them apart so that they can be read.',
+    overlapMessage:
+      '{{names}}. Move them apart or shorten the text, so that the label can be read.',
     position: '{{name}}, {{x}} mm from the left, {{y}} mm from the top',
     moveUp: 'Move up',
     moveDown: 'Move down',
@@ -59,7 +60,7 @@ export const labels = {
     qrSizeHint: 'Prints at {{value}} mm',
     previewWidth: 'Preview width',
     previewWidthHint: 'On this screen only',
-    qrCaption: 'Number under the QR code',
+    qrCaption: 'Caption under the QR code',
     border: 'Print a border',
   },
   print: {

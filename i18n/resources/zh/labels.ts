@@ -45,7 +45,7 @@ export const labels: ChineseResource<typeof english> = {
     settings: '设置',
     wasReset: '已恢复此纸张的默认版面。',
     overlapTitle: '部分内容重叠',
-    overlapMessage: '{{names}}。请将它们移开，以免无法辨认。',
+    overlapMessage: '{{names}}。请移开或缩短文字，以免无法辨认。',
     position: '{{name}}，距左边 {{x}} 毫米，距上边 {{y}} 毫米',
     moveUp: '上移',
     moveDown: '下移',

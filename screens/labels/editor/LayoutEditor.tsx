@@ -17,11 +17,17 @@ import type { LabelFont } from '../../../domain/labels/font';
 import { previewLabel } from '../../../domain/labels/preview';
 import { useFormatters } from '../../../hooks/useFormatters';
 import { layout } from '../../../styles/layout';
+import { spacing } from '../../../theme';
 import { LabelCanvas } from './LabelCanvas';
 import { LabelSettingsSheet } from './LabelSettingsSheet';
 import type { UpdateDraft } from './useLabelDraft';
 
-const TOOL_PROPS = { variant: 'secondary', compact: true, grow: true } as const;
+const TOOL_PROPS = {
+  variant: 'secondary',
+  compact: true,
+  grow: true,
+  style: { paddingHorizontal: spacing.xs },
+} as const;
 
 interface LayoutEditorProps {
   draft: LabelDraft;

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Stepper } from '../../../components/forms/Stepper';
 import { FooterHint } from '../../../components/layout/FooterHint';
@@ -9,6 +9,9 @@ import { findQuantityError } from '../../../domain/quantity';
 import { layout } from '../../../styles/layout';
 import { PrintProgress } from './PrintProgress';
 import { useIsPrinting } from './usePrinterSession';
+
+/** In points at the default text size. Below it, the full title does not fit beside the stepper. */
+const MIN_WIDTH_FOR_FULL_TITLE = 375;
 
 interface PrintBarProps {
   initialCopies?: number;
@@ -24,12 +27,17 @@ export function PrintBar({
   testID = 'print',
 }: PrintBarProps): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const [copies, setCopies] = useState<number | null>(initialCopies);
   if (useIsPrinting()) {
     return <PrintProgress />;
   }
   const isValid =
     copies !== null && findQuantityError(copies, COPIES_RULE) === null;
+  const shortTitle = t('labels.print.shortAction');
+  const fullTitle = isValid
+    ? t('labels.print.action', { count: copies })
+    : shortTitle;
   return (
     <>
       {!isValid && (
@@ -46,10 +54,11 @@ export function PrintBar({
         <Button
           grow
           title={
-            isValid
-              ? t('labels.print.action', { count: copies })
-              : t('labels.print.shortAction')
+            width / fontScale < MIN_WIDTH_FOR_FULL_TITLE
+              ? shortTitle
+              : fullTitle
           }
+          accessibilityLabel={fullTitle}
           icon="print-outline"
           disabled={!isValid}
           onPress={() => isValid && onPrint(copies)}
