@@ -39,12 +39,11 @@ export const useLabelStyles = makeStyles(({ colors }) => ({
   overlap: { ...OUTLINE, borderColor: lightPalette.error },
   absolute: { position: 'absolute' },
   fieldRow: { paddingVertical: 2 },
-  fieldLabel: { maxWidth: '45%' },
-  fieldInput: { textAlign: 'right' },
+  // Values align to this column: on Android, a right-aligned input stops its ScrollView from scrolling.
+  fieldLabel: { width: '42%' },
   fieldValue: { fontFamily: fonts.heading },
   fieldFooter: { paddingBottom: spacing.sm },
   chipRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  trailingChips: { justifyContent: 'flex-end' },
   settingRow: { minHeight: 50, paddingVertical: spacing.sm },
   settingStepper: {
     flexDirection: 'row',

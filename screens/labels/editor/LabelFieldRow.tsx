@@ -101,11 +101,7 @@ export function LabelFieldRow({
           autoComplete="off"
           autoCorrect={false}
           maxFontSizeMultiplier={2}
-          style={[
-            fieldStyles.input,
-            styles.fieldInput,
-            field.value !== '' && styles.fieldValue,
-          ]}
+          style={[fieldStyles.input, field.value !== '' && styles.fieldValue]}
           testID={testID}
           {...INPUT_PROPS[name]}
         />
@@ -126,7 +122,7 @@ export function LabelFieldRow({
         <View
           role="radiogroup"
           aria-label={t('labels.form.suggestions', { label })}
-          style={[styles.chipRow, styles.trailingChips]}
+          style={styles.chipRow}
         >
           {suggestions.map((suggestion, index) => (
             <ChoiceChip
