@@ -42,7 +42,7 @@ export function PushSection({
         label="Status"
         value={status}
         options={STATUSES}
-        onChange={setStatus}
+        onChange={value => setStatus(value)}
       />
       <button onClick={emitChange}>Emit for the newest request</button>
       <p>{result}</p>
