@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import ARRAY, Text, all_, bindparam, func, literal_column, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.catalogue.models import Series, Spec, Variety
@@ -13,10 +13,10 @@ from lanyuan.catalogue.schemas import (
     VarietyRead,
     VarietySummary,
 )
+from lanyuan.catalogue.search import MATCHES_SEARCH, build_search_patterns
 from lanyuan.core.audited_rows import get_row
 from lanyuan.core.errors import NotFoundError
 from lanyuan.core.pagination import Keyset, Page, PageQuery, fetch_page
-from lanyuan.core.search import build_contains_pattern
 from lanyuan.media.urls import build_image_url, build_thumbnail_url
 
 _IS_IN_SERIES = Variety.series_id == Series.id
@@ -49,11 +49,7 @@ _SELECT_VARIETIES = select(
     _FIRST_IMAGE_ID.label("image_id"),
 ).join(Series)
 _SELECT_SERIES_VARIETIES = _SELECT_VARIETIES.where(Variety.series_id == bindparam("series_id"))
-_SEARCH_VARIETIES = _SELECT_VARIETIES.where(
-    func.normalize(Variety.name + " " + Variety.colour, literal_column("NFKC")).ilike(
-        all_(bindparam("patterns", type_=ARRAY(Text)))
-    )
-)
+_SEARCH_VARIETIES = _SELECT_VARIETIES.where(MATCHES_SEARCH)
 # One row per spec.
 _SELECT_VARIETY = (
     _SELECT_VARIETIES.add_columns(
@@ -95,15 +91,13 @@ async def list_series_varieties(
 
 
 async def search_varieties(session: AsyncSession, *, query: VarietyQuery) -> Page[VarietySummary]:
-    # Shoppers type 红色 (red colour) for a flower that is described as 深红 or 红花.
-    words = [word.removesuffix("色") or word for word in query.search.split()]
     return await fetch_page(
         session,
         _SEARCH_VARIETIES,
         keyset=_VARIETY_KEYSET,
         query=query,
         convert=build_variety_summary,
-        parameters={"patterns": [build_contains_pattern(word) for word in words]},
+        parameters={"patterns": build_search_patterns(query.search)},
     )
 
 
