@@ -69,9 +69,8 @@ test('the gallery keeps its position in and out of full screen', async ({
 }) => {
   await app.launch();
   await openInkDrop(page);
-  await page.getByTestId('gallery').evaluate(pager => {
-    pager.scrollLeft = pager.clientWidth;
-  });
+  await page.getByTestId('gallery-picture-0').hover();
+  await page.mouse.wheel(page.viewportSize()!.width, 0);
   await expect(page.getByTestId('gallery-position')).toHaveText('2 / 3');
   await page.getByTestId('gallery-picture-1').click();
   await expect(page.getByTestId('full-screen-position')).toHaveText('2 / 3');

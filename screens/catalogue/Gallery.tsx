@@ -41,31 +41,8 @@ export function Gallery({ name, paths }: GalleryProps): ReactElement {
   }
   return (
     <View style={[styles.gallery, { height }]}>
-      <PicturePager
-        paths={paths}
-        index={index}
-        onIndexChange={setIndex}
-        renderPicture={(path, pictureIndex) => (
-          <Touchable
-            aria-label={describePicture(pictureIndex)}
-            accessibilityHint={t('catalogue.variety.openPicture')}
-            onPress={() => setIsFullScreen(true)}
-            style={layout.fill}
-            testID={`gallery-picture-${pictureIndex}`}
-          >
-            <RemoteImage path={path} style={layout.fill} />
-          </Touchable>
-        )}
-        testID="gallery"
-      />
-      <View style={styles.position}>
-        <StatusChip
-          label={`${index + 1} / ${paths.length}`}
-          tone="primary"
-          testID="gallery-position"
-        />
-      </View>
-      {isFullScreen && (
+      {/* One pager at a time, so that only one reports the index. */}
+      {isFullScreen ? (
         <FullScreenGallery
           name={name}
           paths={paths}
@@ -74,7 +51,32 @@ export function Gallery({ name, paths }: GalleryProps): ReactElement {
           describePicture={describePicture}
           onClose={() => setIsFullScreen(false)}
         />
+      ) : (
+        <PicturePager
+          paths={paths}
+          index={index}
+          onIndexChange={setIndex}
+          renderPicture={(path, pictureIndex) => (
+            <Touchable
+              aria-label={describePicture(pictureIndex)}
+              accessibilityHint={t('catalogue.variety.openPicture')}
+              onPress={() => setIsFullScreen(true)}
+              style={layout.fill}
+              testID={`gallery-picture-${pictureIndex}`}
+            >
+              <RemoteImage path={path} style={layout.fill} />
+            </Touchable>
+          )}
+          testID="gallery"
+        />
       )}
+      <View style={styles.position}>
+        <StatusChip
+          label={`${index + 1} / ${paths.length}`}
+          tone="primary"
+          testID="gallery-position"
+        />
+      </View>
     </View>
   );
 }

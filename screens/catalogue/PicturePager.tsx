@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { FlatList, View, type LayoutRectangle } from 'react-native';
+import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 import { layout } from '../../styles/layout';
 
 interface PicturePagerProps {
@@ -11,85 +11,59 @@ interface PicturePagerProps {
   testID: string;
 }
 
-/** Swipes between pictures, and fills its parent. */
-export function PicturePager(props: PicturePagerProps): ReactElement {
-  const [size, setSize] = useState<LayoutRectangle>();
-  return (
-    <View
-      style={layout.fill}
-      onLayout={({ nativeEvent }) =>
-        nativeEvent.layout.width > 0 && setSize(nativeEvent.layout)
-      }
-    >
-      {size && (
-        <MeasuredPager
-          key={size.width}
-          width={size.width}
-          height={size.height}
-          {...props}
-        />
-      )}
-    </View>
-  );
-}
-
-function MeasuredPager({
+/** Swipes between pictures, and fills its parent. Only the current picture and its neighbours load. */
+export function PicturePager({
   paths,
   index,
   onIndexChange,
   renderPicture,
-  width,
-  height,
   testID,
-}: PicturePagerProps & { width: number; height: number }): ReactElement {
-  const listRef = useRef<FlatList<string>>(null);
-  const [initialIndex] = useState(index);
+}: PicturePagerProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
   const visibleIndex = useRef(index);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
 
   // Follows an index that was set by something other than a swipe.
   useEffect(() => {
     if (index !== visibleIndex.current) {
       visibleIndex.current = index;
-      listRef.current?.scrollToOffset({
-        offset: index * width,
-        animated: false,
-      });
+      scrollRef.current?.scrollTo({ x: index * width, animated: false });
     }
   }, [index, width]);
 
-  const handleScroll = (offset: number): void => {
-    visibleIndex.current = Math.max(
-      0,
-      Math.min(Math.round(offset / width), paths.length - 1),
-    );
-    onIndexChange(visibleIndex.current);
+  const handleScroll = ({
+    contentOffset,
+    layoutMeasurement,
+  }: NativeScrollEvent): void => {
+    // While the view is resized or removed, its offset belongs to another page width.
+    if (width > 0 && Math.abs(layoutMeasurement.width - width) < 1) {
+      const pageIndex = Math.round(contentOffset.x / width);
+      visibleIndex.current = Math.max(0, Math.min(pageIndex, paths.length - 1));
+      onIndexChange(visibleIndex.current);
+    }
   };
 
   return (
-    <FlatList
-      ref={listRef}
-      data={paths}
+    <ScrollView
+      ref={scrollRef}
       horizontal
       pagingEnabled
       tabIndex={0}
       showsHorizontalScrollIndicator={false}
-      initialScrollIndex={initialIndex}
-      initialNumToRender={1}
-      windowSize={3}
-      getItemLayout={(_paths, pageIndex) => ({
-        index: pageIndex,
-        length: width,
-        offset: width * pageIndex,
-      })}
-      keyExtractor={(_path, pageIndex) => String(pageIndex)}
-      renderItem={page => (
-        <View style={{ width, height }}>
-          {renderPicture(page.item, page.index)}
-        </View>
-      )}
-      onScroll={({ nativeEvent }) => handleScroll(nativeEvent.contentOffset.x)}
       scrollEventThrottle={32}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onContentSizeChange={() =>
+        scrollRef.current?.scrollTo({ x: index * width, animated: false })
+      }
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+      style={layout.fill}
       testID={testID}
-    />
+    >
+      {paths.map((path, pageIndex) => (
+        <View key={pageIndex} style={{ width, height }}>
+          {Math.abs(pageIndex - index) <= 1 && renderPicture(path, pageIndex)}
+        </View>
+      ))}
+    </ScrollView>
   );
 }
