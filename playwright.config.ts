@@ -32,6 +32,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
+      // Phones do not snap glyphs to the pixel grid.
+      args: ['--font-render-hinting=none'],
     },
   },
   projects: [

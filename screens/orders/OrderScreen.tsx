@@ -40,6 +40,13 @@ function OrderDetails({ order }: { order: OrderRead }): ReactElement {
           message={t('orders.dueMessage')}
         />
       )}
+      {order.status === 'cancelled' && (
+        <Notice
+          tone="neutral"
+          title={t('orders.cancelledTitle')}
+          message={t('orders.cancelledMessage')}
+        />
+      )}
       <OrderPayments order={order} />
       <SectionTitle title={t('orders.lines')} />
       <RowCard>

@@ -22,11 +22,7 @@ export function SummaryNotice({
   }
   if (toApiError(query.error).code === 'appAccessDisabled') {
     return (
-      <Notice
-        title={t('profile.accessDisabledTitle')}
-        message={getErrorText(query.error)}
-        testID="access-disabled"
-      />
+      <Notice title={getErrorText(query.error)} testID="access-disabled" />
     );
   }
   if (query.currentData !== undefined) {

@@ -17,6 +17,9 @@ export const orders = {
   amountDue: '{{amount}} due now',
   dueMessage:
     'Pay as agreed with your manager. The payment shows here once finance has recorded it.',
+  cancelledTitle: 'This order was cancelled',
+  cancelledMessage:
+    'Anything you had paid for it went back to your available amount.',
   deposit: 'Deposit',
   balance: 'Balance',
   paid: 'Paid so far',

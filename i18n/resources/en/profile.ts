@@ -15,7 +15,6 @@ export const profile = {
   paymentsDue_one: '{{count}} payment due',
   paymentsDue_other: '{{count}} payments due',
   growing: '{{count}} growing',
-  accessDisabledTitle: 'App access is turned off',
   summaryFailedTitle: 'Your figures could not be loaded',
   signIn: 'Sign in',
   visitorTitle: 'Already a Lanyuan grower?',

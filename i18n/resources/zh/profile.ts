@@ -16,7 +16,6 @@ export const profile: ChineseResource<typeof english> = {
   depositsDue_other: '{{count}} 笔定金待付',
   paymentsDue_other: '{{count}} 笔款项待付',
   growing: '{{count}} 批培育中',
-  accessDisabledTitle: '应用权限已停用',
   summaryFailedTitle: '数据未能加载',
   signIn: '登录',
   visitorTitle: '已是兰源加盟商？',
