@@ -64,7 +64,7 @@ _KEYS = select(
     func.unnest(bindparam("user_ids", type_=ARRAY(BigInteger))),
     func.unnest(bindparam("spec_ids", type_=ARRAY(BigInteger))),
 )
-_SELECT_STORED = select(*Binding.__table__.columns).where(
+_SELECT_STORED = select(*(getattr(Binding, name) for name in BindingWrite.model_fields)).where(
     tuple_(Binding.user_id, Binding.spec_id).in_(_KEYS)
 )
 _SELECT_EXPORT = (
