@@ -31,7 +31,7 @@ function buildStylesheet(colors: Palette): string {
     li { margin: 6px 0; }
     a, li::marker { color: ${colors.primary}; }
     img { max-width: 100%; border-radius: ${radii.card}px; }
-    .cover { display: block; width: 100%; aspect-ratio: 4 / 3; object-fit: cover; background: ${colors.fill}; }
+    .cover { display: block; width: 100%; max-height: 50vh; aspect-ratio: 4 / 3; object-fit: cover; background: ${colors.fill}; }
     .date, figcaption { margin-top: 0; color: ${colors.muted}; font-size: 0.85rem; }
     blockquote {
       margin: 20px 0; padding: 2px 16px; border-radius: ${radii.card}px;

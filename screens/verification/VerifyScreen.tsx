@@ -21,6 +21,8 @@ import { useCodeCheck } from './useCodeCheck';
 
 /** Leaves room for a pasted verification link. */
 const MAX_INPUT_LENGTH = 200;
+/** A whole code stays visible in the field up to this scale. */
+const MAX_CODE_FONT_SCALE = 1.4;
 
 /** The `code` parameter only fills the field: opening a link never counts a query. */
 export function VerifyScreen({
@@ -91,6 +93,7 @@ export function VerifyScreen({
           autoComplete="off"
           autoCorrect={false}
           returnKeyType="go"
+          maxFontSizeMultiplier={MAX_CODE_FONT_SCALE}
           style={styles.code}
           testID="verify-code"
         />
