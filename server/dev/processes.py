@@ -1,6 +1,7 @@
 """Runs servers as child processes on loopback, for tests and benchmarks."""
 
 import os
+import secrets
 import socket
 import subprocess
 import sys
@@ -26,6 +27,19 @@ class ServerProcess:
 def find_free_port() -> int:
     with socket.create_server(("127.0.0.1", 0)) as server:
         return int(server.getsockname()[1])
+
+
+def build_settings(database_url: str, uploads_directory: Path) -> Settings:
+    """Return settings that a production entry point accepts."""
+    return Settings(
+        database_url=database_url,
+        redis_url=os.environ.get("REDIS_URL") or "redis://127.0.0.1:6379/0",
+        secret_key=secrets.token_hex(32),
+        public_base_url="https://lanyuan.test",
+        uploads_directory=uploads_directory,
+        mail_from="noreply@example.com",
+        applications_email="franchise@example.com",
+    )
 
 
 def build_environment(settings: Settings) -> dict[str, str]:

@@ -1,4 +1,3 @@
-import os
 from datetime import UTC, datetime
 from uuid import uuid4
 
@@ -9,11 +8,11 @@ from hypothesis import settings as hypothesis_settings
 
 from dev.databases import build_database_url, create_database, drop_database, migrate_database
 from dev.environment import configure_dev_logging
+from dev.processes import build_settings
 from lanyuan.app import create_app
 from lanyuan.core.context import AppContext
 from lanyuan.core.database import Database
 from lanyuan.core.passwords import PasswordHasher
-from lanyuan.core.settings import Settings
 from lanyuan.metadata import metadata
 from tests.factories import Factory
 from tests.support import SettableClock
@@ -74,15 +73,7 @@ def clock():
 
 @pytest.fixture
 def settings(database_url, tmp_path):
-    return Settings(
-        database_url=database_url,
-        secret_key="0123456789abcdef" * 4,
-        redis_url=os.environ.get("REDIS_URL") or "redis://127.0.0.1:6379/0",
-        public_base_url="https://lanyuan.test",
-        uploads_directory=tmp_path / "uploads",
-        mail_from="noreply@example.com",
-        applications_email="franchise@example.com",
-    )
+    return build_settings(database_url, tmp_path / "uploads")
 
 
 @pytest.fixture(scope="session")

@@ -19,7 +19,6 @@ _KEYSET = Keyset(Binding.spec_id)
 _READ_BINDINGS = (
     select(
         *Binding.__table__.columns,
-        Spec.variety_id,
         Spec.size,
         Spec.stage,
         Variety.name.label("variety_name"),

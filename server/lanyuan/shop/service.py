@@ -3,12 +3,12 @@ from datetime import datetime
 from functools import cache
 from typing import Any
 
-from sqlalchemy import BigInteger, ColumnElement, Text, any_, bindparam, func, select
+from sqlalchemy import BigInteger, ColumnElement, Text, any_, bindparam, func, select, true
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.catalogue.models import Series, Spec, Variety
-from lanyuan.catalogue.search import MATCHES_SEARCH, build_search_patterns
+from lanyuan.catalogue.search import build_search_condition, build_search_patterns
 from lanyuan.core.clock import get_month
 from lanyuan.core.database import AnySelect, Database
 from lanyuan.core.direct_reads import fetch_session_rows
@@ -22,50 +22,66 @@ _CURRENT_MONTH = bindparam("current_month", type_=Text)
 _OFFERED_MONTHS = func.array(
     select(_MONTH).where(_MONTH >= _CURRENT_MONTH).order_by(_MONTH).scalar_subquery()
 )
-_BOUND_SPECS = (
-    select()
-    .select_from(Binding)
-    .join(Spec)
-    .join(Variety)
-    .join(Series)
-    .where(Binding.user_id == bindparam("user_id"))
+_IS_OWN = Binding.user_id == bindparam("user_id")
+
+# A lateral subquery with a LIMIT runs once per binding. Given a plain join, the planner scans the
+# whole catalogue instead, and the shop slows down as the catalogue grows.
+_SPEC = (
+    select(Spec.size, Spec.stage, Spec.unit).where(Spec.id == Binding.spec_id).limit(1).lateral()
 )
-_READ_ITEMS = _BOUND_SPECS.add_columns(
-    Binding.spec_id,
-    Spec.variety_id,
-    Variety.name.label("variety_name"),
-    Variety.series_id,
-    Series.name.label("series_name"),
-    build_thumbnail_url_column(Variety.image_ids[1]).label("thumbnail_url"),
-    Spec.size,
-    Spec.stage,
-    Spec.unit,
-    Binding.price_fen,
-    _OFFERED_MONTHS.label("months"),
-    Binding.min_qty,
-    Binding.qty_multiple,
+_VARIETY = (
+    select(
+        Variety.name.label("variety_name"),
+        Variety.series_id,
+        build_thumbnail_url_column(Variety.image_ids[1]).label("thumbnail_url"),
+        Variety.search_text,
+    )
+    .where(Variety.id == Binding.variety_id)
+    .limit(1)
+    .lateral()
+)
+_READ_ITEMS = (
+    select(
+        Binding.spec_id,
+        Binding.variety_id,
+        _VARIETY.c.variety_name,
+        _VARIETY.c.series_id,
+        select(Series.name).where(Series.id == _VARIETY.c.series_id).label("series_name"),
+        _VARIETY.c.thumbnail_url,
+        *_SPEC.c,
+        Binding.price_fen,
+        _OFFERED_MONTHS.label("months"),
+        Binding.min_qty,
+        Binding.qty_multiple,
+    )
+    .join_from(Binding, _SPEC, true())
+    .join(_VARIETY, true())
+    .where(_IS_OWN)
 )
 _FILTERS: dict[str, ColumnElement[bool]] = {
-    "series_id": Variety.series_id == bindparam("series_id"),
-    "variety_id": Spec.variety_id == bindparam("variety_id"),
-    "size": Spec.size == bindparam("size"),
-    "stage": Spec.stage == bindparam("stage"),
+    "series_id": _VARIETY.c.series_id == bindparam("series_id"),
+    "variety_id": Binding.variety_id == bindparam("variety_id"),
+    "size": _SPEC.c.size == bindparam("size"),
+    "stage": _SPEC.c.stage == bindparam("stage"),
     "month": (bindparam("month", type_=Text) == any_(Binding.months))
     & (bindparam("month", type_=Text) >= _CURRENT_MONTH),
-    "q": MATCHES_SEARCH,
+    "q": build_search_condition(_VARIETY.c.search_text),
     "spec_id": Binding.spec_id == any_(bindparam("spec_id", type_=ARRAY(BigInteger))),
 }
-_KEYSET = Keyset(Spec.variety_id, Spec.size, Spec.stage)
+_KEYSET = Keyset(Binding.variety_id, Binding.spec_id)
 
 _COUNT_BY_SERIES = (
-    _BOUND_SPECS.add_columns(Series.id, Series.name, func.count().label("spec_count"))
+    select(Series.id, Series.name, func.count().label("spec_count"))
+    .join_from(Binding, _VARIETY, true())
+    .join(Series, Series.id == _VARIETY.c.series_id)
+    .where(_IS_OWN)
     .group_by(Series.id)
     .order_by(Series.sort, Series.id)
 )
 _READ_MONTHS = (
     select(_MONTH)
     .select_from(Binding)
-    .where(Binding.user_id == bindparam("user_id"), _MONTH >= _CURRENT_MONTH)
+    .where(_IS_OWN, _MONTH >= _CURRENT_MONTH)
     .distinct()
     .order_by(_MONTH)
 )

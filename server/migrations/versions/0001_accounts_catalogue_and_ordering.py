@@ -7,6 +7,18 @@ from sqlalchemy.dialects import postgresql
 revision = "0001"
 down_revision = None
 
+# A spec never changes its variety. For an unknown spec, the foreign key refuses the row.
+COPY_BINDING_VARIETY = """
+CREATE FUNCTION copy_binding_variety() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.variety_id := coalesce((SELECT variety_id FROM specs WHERE id = NEW.spec_id), 0);
+    RETURN NEW;
+END $$;
+
+CREATE TRIGGER copy_binding_variety BEFORE INSERT OR UPDATE OF spec_id ON bindings
+FOR EACH ROW EXECUTE FUNCTION copy_binding_variety();
+"""
+
 
 def upgrade() -> None:
     op.create_table(
@@ -275,6 +287,7 @@ def upgrade() -> None:
         "bindings",
         sa.Column("user_id", sa.BigInteger(), nullable=False),
         sa.Column("spec_id", sa.BigInteger(), nullable=False),
+        sa.Column("variety_id", sa.BigInteger(), nullable=False),
         sa.Column("price_fen", sa.BigInteger(), nullable=True),
         sa.Column("months", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("min_qty", sa.BigInteger(), nullable=False),
@@ -290,11 +303,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "spec_id", name=op.f("pk_bindings")),
     )
     op.create_index(op.f("ix_bindings_spec_id"), "bindings", ["spec_id"], unique=False)
+    op.create_index(
+        op.f("ix_bindings_user_id_variety_id_spec_id"),
+        "bindings",
+        ["user_id", "variety_id", "spec_id"],
+    )
+    op.execute(COPY_BINDING_VARIETY)
 
 
 def downgrade() -> None:
-    op.drop_index(op.f("ix_bindings_spec_id"), table_name="bindings")
     op.drop_table("bindings")
+    op.execute("DROP FUNCTION copy_binding_variety")
     op.drop_table("specs")
     op.drop_index(op.f("ix_varieties_series_id_id"), table_name="varieties")
     op.drop_table("varieties")
