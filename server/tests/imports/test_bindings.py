@@ -70,6 +70,47 @@ async def test_rules_of_the_staff_api_apply(tables):
     assert get_locations(await tables.get_issues("bindings", content)) == [(2, "起订量")]
 
 
+@pytest.mark.parametrize(
+    "header",
+    [
+        "单价（分）",
+        "单价（元/百株）",
+        "单价（元/盘）",
+        "单价[港币]",
+        "price (USD/plant)",
+        "price $",
+    ],
+)
+async def test_price_in_another_unit_is_refused(tables, header):
+    content = f"account,variety,size,stage,months,{header}\nanna,Swan,2.5,seedling,,8"
+
+    assert get_locations(await tables.get_issues("bindings", content)) == [(1, header)]
+
+
+@pytest.mark.parametrize("header", ["起订量（盘）", "minimum (thousands)", "订货倍数（盘）"])
+async def test_quantity_in_another_unit_is_refused(tables, header):
+    content = f"account,variety,size,stage,price,months,{header}\nanna,Swan,2.5,seedling,8,,2"
+
+    assert get_locations(await tables.get_issues("bindings", content)) == [(1, header)]
+
+
+@pytest.mark.parametrize(
+    "headers",
+    [
+        "单价（元/株）,起订量（株）,每盘数量（株/盘）",
+        "单价【￥，必填】,起订量（选填）,每盘数量",
+        "Price (CNY per plant),Minimum (plants),Tray (plants per tray)",
+    ],
+)
+async def test_hints_that_name_the_expected_unit_are_ignored(tables, headers):
+    content = f"account,variety,size,stage,months,{headers}\nanna,Swan,2.5,seedling,,8,200,50"
+
+    await tables.import_content("bindings", content)
+
+    [binding] = await tables.load_records(select(Binding))
+    assert (binding.price_fen, binding.min_qty, binding.qty_multiple) == (800, 200, 50)
+
+
 async def test_report_stops_at_the_issue_limit(tables):
     issues = await tables.get_issues("bindings", HEADER + "bo,Swan,2.5,seedling,8,\n" * 1500)
 

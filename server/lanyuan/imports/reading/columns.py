@@ -11,11 +11,8 @@ from lanyuan.imports.issues import InvalidFileError
 NumberedRow = tuple[int, list[str]]
 
 MAX_HEADER_ROW = 100
-HEADER_HINT = re.compile(r"\(.*?\)|\[.*?\]|【.*?】")
-# A hint such as `(分)` or `(万元)` changes what the numbers mean, so it is not ignored.
-FOREIGN_UNIT = re.compile(
-    r"[(\[【](?:分|角|[百千万].*|fen|cents?|usd|美元|\$)[)\]】]", re.IGNORECASE
-)
+HEADER_HINT = re.compile(r"\(.*?\)|\[.*?\]|【.*?】|[$€£]")
+NEUTRAL_HINT_WORDS = r"[\s()\[\]【】/,;、]|必填|选填|可选|required|optional"
 # Row numbers and remarks, which staff keep beside the data, and the links of a printer export.
 ANNOTATION_HEADERS = frozenset(
     {"", "url", "no", "序号", "note", "notes", "remark", "remarks", "备注"}
@@ -24,7 +21,11 @@ ANNOTATION_HEADERS = frozenset(
 
 @dataclass(frozen=True)
 class Column:
-    """One column. `field` names the schema field that its parsed value fills."""
+    """One column. `field` names the schema field that its parsed value fills.
+
+    A numeric column lists in `unit_words` all that a hint in its header may say, because a hint
+    such as `(分)` or `(per tray)` changes what the numbers mean.
+    """
 
     field: str
     english_header: str
@@ -34,6 +35,7 @@ class Column:
     is_header_required: bool = False
     is_value_required: bool = False
     is_secret: bool = False
+    unit_words: tuple[str, ...] = ()
 
     @property
     def labels(self) -> tuple[str, ...]:
@@ -104,6 +106,9 @@ def check_header(header: Header | None, columns: Sequence[Column]) -> Header:
         if column not in absent:
             message = f"the header has {_format_columns([column])} twice"
             raise InvalidFileError(message, row=header.row_number, column=header.cells[index])
+        if hint := _find_foreign_unit(header.cells[index], column):
+            message = f"{hint} is not this column's unit; convert the values and delete the hint"
+            raise InvalidFileError(message, row=header.row_number, column=header.cells[index])
         absent.remove(column)
 
     for cell in header.get_ignored_cells():
@@ -126,10 +131,15 @@ def _normalize_label(text: str) -> str:
 
 
 def _normalize_header(cell: str) -> str:
-    text = unicodedata.normalize("NFKC", cell[:100])
-    if FOREIGN_UNIT.search(text):
-        return text
-    return _normalize_label(HEADER_HINT.sub("", text))
+    return _normalize_label(HEADER_HINT.sub("", unicodedata.normalize("NFKC", cell[:100])))
+
+
+def _find_foreign_unit(cell: str, column: Column) -> str | None:
+    if not column.unit_words:
+        return None
+    known_words = re.compile("|".join([*column.unit_words, NEUTRAL_HINT_WORDS]), re.IGNORECASE)
+    hints = HEADER_HINT.findall(unicodedata.normalize("NFKC", cell[:100]))
+    return next((hint for hint in hints if known_words.sub("", hint)), None)
 
 
 def _format_columns(columns: Iterable[Column]) -> str:

@@ -33,6 +33,9 @@ BindingKey = tuple[int, int]
 
 BATCH_SIZE = 2000
 NO_QUOTE_TEXTS = frozenset({"no quote", "暂无报价", "无报价"})
+COUNT_WORDS = ("株", "棵", "瓶", "每", "plants?", "flasks?", "units?", "per", "each")
+PRICE_WORDS = (*COUNT_WORDS, "元", "人民币", "含税", "¥", "yuan", "cny", "rmb")
+TRAY_SIZE_WORDS = ("/盘", "每盘", "/tray", "per tray", *COUNT_WORDS)
 TERM_FIELDS = tuple(BindingTerms.model_fields)
 
 
@@ -52,13 +55,26 @@ COLUMNS = (
     SIZE_COLUMN,
     STAGE_COLUMN,
     Column(
-        "price_fen", "price", "单价", parse_price, ("unit price", "价格"), is_header_required=True
+        "price_fen",
+        "price",
+        "单价",
+        parse_price,
+        ("unit price", "价格"),
+        is_header_required=True,
+        unit_words=PRICE_WORDS,
     ),
     Column(
         "months", "months", "到货月份", parse_months, ("month", "月份"), is_header_required=True
     ),
-    Column("min_qty", "min_qty", "起订量", parse_integer, ("minimum",)),
-    Column("qty_multiple", "qty_multiple", "每盘数量", parse_integer, ("tray", "订货倍数")),
+    Column("min_qty", "min_qty", "起订量", parse_integer, ("minimum",), unit_words=COUNT_WORDS),
+    Column(
+        "qty_multiple",
+        "qty_multiple",
+        "每盘数量",
+        parse_integer,
+        ("tray", "订货倍数"),
+        unit_words=TRAY_SIZE_WORDS,
+    ),
 )
 _KEYS = select(
     func.unnest(bindparam("user_ids", type_=ARRAY(BigInteger))),
