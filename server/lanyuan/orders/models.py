@@ -31,6 +31,7 @@ ORDER_STATES = StateMachine(
 )
 OPEN_ORDER_STATUSES = tuple(ORDER_STATES.transitions)
 """While an order is open, everything paid for it is in escrow. A closed order holds none."""
+DEPOSIT_DUE_STATUSES = (OrderStatus.AWAITING_DEPOSIT, OrderStatus.IN_PRODUCTION)
 BALANCE_DUE_STATUSES = (OrderStatus.READY, OrderStatus.SHIPPED)
 
 

@@ -90,7 +90,8 @@ async def start_production(
     session: AsyncSession, production_order_id: int, *, data: NoteInput, actor: Actor, now: datetime
 ) -> None:
     order, production = await _lock_production_order(session, production_order_id)
-    if order.status is OrderStatus.AWAITING_DEPOSIT:
+    # A reversal or new terms can leave the deposit unpaid in any open status.
+    if order.deposit_paid_fen < order.deposit_fen:
         raise ConflictError(
             ErrorCode.PAYMENT_REQUIRED, f"The deposit of order {order.number} is unpaid."
         )

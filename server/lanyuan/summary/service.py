@@ -5,7 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.ledger.models import Account
 from lanyuan.ledger.schemas import AccountAmounts
-from lanyuan.orders.models import BALANCE_DUE_STATUSES, Order, OrderStatus
+from lanyuan.orders.models import BALANCE_DUE_STATUSES, DEPOSIT_DUE_STATUSES, Order
 from lanyuan.production.models import GROWING_STATUSES, ProductionOrder
 from lanyuan.production.queries import IS_FROZEN
 from lanyuan.summary.schemas import SummaryRead
@@ -15,7 +15,9 @@ _USER_ID = bindparam("user_id", type_=User.id.type)
 _COUNT_ORDERS = select(func.count()).where(Order.user_id == _USER_ID)
 _SUMMARY = (
     select(
-        _COUNT_ORDERS.where(Order.status == OrderStatus.AWAITING_DEPOSIT).label("deposit_due"),
+        _COUNT_ORDERS.where(
+            Order.status.in_(DEPOSIT_DUE_STATUSES), Order.deposit_paid_fen < Order.deposit_fen
+        ).label("deposit_due"),
         _COUNT_ORDERS.where(
             Order.status.in_(BALANCE_DUE_STATUSES), Order.paid_fen < Order.total_fen
         ).label("balance_due"),

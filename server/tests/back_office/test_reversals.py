@@ -73,3 +73,14 @@ async def test_reversed_settlement_takes_back_each_share(back_office):
     reversal = read_body(await back_office.reverse(settlement))
 
     assert reversal["shares"] == [share | {"amountFen": -share["amountFen"]} for share in SHARES]
+
+
+async def test_production_cannot_start_on_a_reversed_deposit(back_office):
+    order = await back_office.create_order("inProduction")
+    production = read_body(await back_office.plan_production(order))
+    [deposit] = await back_office.list_entries()
+    await back_office.reverse(deposit)
+
+    response = await back_office.post_production(production, "start")
+
+    assert response.json()["code"] == "paymentRequired"

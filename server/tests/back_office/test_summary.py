@@ -12,6 +12,14 @@ async def test_summary_counts_what_is_due(back_office, grower_client):
     assert (summary["depositDueCount"], summary["balanceDueCount"]) == (2, 1)
 
 
+async def test_summary_counts_a_reversed_deposit_as_due(back_office, grower_client):
+    await back_office.create_order("inProduction")
+    [deposit] = await back_office.list_entries()
+    await back_office.reverse(deposit)
+
+    assert (await grower_client.get("/summary")).json()["depositDueCount"] == 1
+
+
 async def test_growing_count_leaves_out_frozen_production(back_office, grower_client):
     await back_office.create_growing_production()
     frozen = await back_office.create_growing_production()
