@@ -60,6 +60,8 @@ async def record_attempt(
     return failure.locked_until
 
 
-async def clear_sign_in_failures(session: AsyncSession, *, account: str) -> None:
-    """Lift a grower's lock and reset the failure count."""
-    await session.execute(delete(SignInFailure).filter_by(realm=Realm.GROWER, account=account))
+async def clear_sign_in_failures(
+    session: AsyncSession, *, account: str, realm: Realm = Realm.GROWER
+) -> None:
+    """Lift an account's lock and reset the failure count."""
+    await session.execute(delete(SignInFailure).filter_by(realm=realm, account=account))

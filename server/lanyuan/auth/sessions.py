@@ -142,3 +142,7 @@ async def revoke_user_sessions(
             AuthSession.user_id == user_id, AuthSession.id != except_session_id
         )
     )
+
+
+async def revoke_staff_sessions(session: AsyncSession, *, staff_id: int) -> None:
+    await session.execute(delete(AuthSession).filter_by(staff_id=staff_id))

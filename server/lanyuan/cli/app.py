@@ -17,6 +17,8 @@ def create_cli(load_context: Callable[[], AppContext]) -> typer.Typer:
         pretty_exceptions_enable=False,
     )
     cli.command("create-staff")(staff.create_staff)
+    cli.command("set-staff-password")(staff.set_staff_password)
+    cli.command("disable-staff")(staff.disable_staff)
     cli.command("import")(tables.import_table)
     cli.command("export")(tables.export_table)
     cli.command("move-request")(requests.move_request)

@@ -26,6 +26,14 @@ async def test_sign_in_returns_a_seven_day_token_and_the_user(client, grower):
     assert profile.json() == body["user"]
 
 
+async def test_account_name_ignores_invisible_characters(client, grower):
+    assert (await sign_in(client, f"\u202d{grower.account}\u200b\u202c")).status_code == 200
+
+
+async def test_invisible_account_name_is_refused(client):
+    assert (await sign_in(client, "\u200b")).json()["fields"] == {"account": "required"}
+
+
 async def test_account_name_ignores_case_width_and_spaces(client, factory):
     await factory.create_grower(account="qingzhou")
 

@@ -10,6 +10,7 @@ from lanyuan.cli.app import create_cli
 from lanyuan.core.database import Database
 from lanyuan.orders.models import Order
 from lanyuan.purchase_requests.models import RequestStatus
+from tests.factories import PASSWORD
 
 CATALOGUE = "series,variety,size,stage,unit\n大花,白天鹅,2.5,seedling,株\n"
 
@@ -46,6 +47,45 @@ async def test_short_staff_password_is_refused(context):
 
     assert result.exit_code == 1
     assert result.stderr == "password: String should have at least 8 characters\n"
+
+
+async def test_disabled_staff_account_can_neither_use_a_token_nor_sign_in(
+    context, client, connect, factory
+):
+    staff = await factory.create_staff()
+    staff_client = connect(await factory.sign_in(staff))
+
+    await invoke_cli(context, ["disable-staff", staff.account.upper()])
+
+    credentials = {"account": staff.account, "password": PASSWORD}
+    assert (await staff_client.get("/admin/orders")).status_code == 401
+    assert (await client.post("/admin/login", json=credentials)).status_code == 401
+
+
+async def test_new_staff_password_ends_the_sessions(context, connect, factory):
+    staff = await factory.create_staff()
+    staff_client = connect(await factory.sign_in(staff))
+
+    await invoke_cli(context, ["set-staff-password", staff.account, "--password-stdin"], "n" * 8)
+
+    assert (await staff_client.get("/admin/orders")).status_code == 401
+
+
+async def test_new_staff_password_restores_a_disabled_and_locked_account(context, client, factory):
+    staff = await factory.create_staff(is_active=False)
+    credentials = {"account": staff.account, "password": "n" * 8}
+    for _ in range(5):
+        await client.post("/admin/login", json=credentials)
+
+    await invoke_cli(context, ["set-staff-password", staff.account, "--password-stdin"], "n" * 8)
+
+    assert (await client.post("/admin/login", json=credentials)).status_code == 200
+
+
+async def test_unknown_staff_account_cannot_be_disabled(context):
+    result = await invoke_cli(context, ["disable-staff", "li"])
+
+    assert (result.exit_code, result.stderr) == (1, "Staff account li does not exist.\n")
 
 
 async def test_import_prints_progress_and_counts(context, catalogue_path):
