@@ -30,7 +30,7 @@ router = APIRouter(tags=["verification"])
 admin_router = APIRouter(tags=["verification"])
 
 
-@router.get("/verify/{code}", responses=declare_errors(429))
+@router.get("/verify/{code:path}", responses=declare_errors(429))
 async def verify_code(
     code: CupCode,
     client_address: ClientAddress,
@@ -44,7 +44,7 @@ async def verify_code(
     )
 
 
-@router.head("/verify/{code}", include_in_schema=False)
+@router.head("/verify/{code:path}", include_in_schema=False)
 async def refuse_head_request() -> None:
     """Without this route FastAPI would answer HEAD with `verify_code`, which counts."""
     raise HTTPException(405, headers={"Allow": "GET"})

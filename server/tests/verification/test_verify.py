@@ -52,7 +52,7 @@ async def test_code_is_normalised(client, code):
     assert response.json()["result"] == "genuine"
 
 
-@pytest.mark.parametrize("text", ["SHORT", "A" * 21, "AAAAAAAAAAAA%00"])
+@pytest.mark.parametrize("text", ["SHORT", "A" * 21, "AAAAAAAAAAAA%00", "AAAAAA%2FAAAAAA"])
 async def test_malformed_code_is_refused(client, text):
     response = await client.get(f"/verify/{text}")
     assert (response.status_code, response.json()["fields"]) == (422, {"code": "invalidCode"})
