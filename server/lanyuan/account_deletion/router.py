@@ -14,7 +14,7 @@ async def get_deletion_blockers(grower: CurrentGrower, session: Autocommit) -> D
     return await service.get_blockers(session, user_id=grower.id)
 
 
-@router.post("/me/deletion", status_code=204, responses=declare_errors(423))
+@router.post("/me/deletion", status_code=204, responses=declare_errors(423, 429))
 async def delete_account(body: DeletionCreate, grower: CurrentGrower, context: Context) -> None:
     """Erases personal data and keeps the financial records. 409 while anything blocks it."""
     await service.delete_account(context, grower=grower, password=body.password)

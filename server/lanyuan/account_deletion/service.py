@@ -7,10 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from lanyuan.account_deletion.schemas import DeletionBlockersRead
 from lanyuan.addresses.models import Address
 from lanyuan.applications.models import FranchiseApplication
+from lanyuan.applications.service import erase_applications
 from lanyuan.auth.sessions import Grower, revoke_user_sessions
+from lanyuan.core.audit import Actor, record_audit
 from lanyuan.core.context import AppContext
 from lanyuan.core.error_codes import ErrorCode
 from lanyuan.core.errors import ConflictError
+from lanyuan.core.idempotency import IdempotencyRecord, build_user_scope
 from lanyuan.ledger.models import Account
 from lanyuan.notifications.models import Notification
 from lanyuan.orders.models import OPEN_ORDER_STATUSES, Order
@@ -42,7 +45,7 @@ async def get_blockers(session: AsyncSession, *, user_id: int) -> DeletionBlocke
 async def delete_account(context: AppContext, *, grower: Grower, password: str) -> None:
     """Erase personal data. Requests, orders and the ledger stay, under an anonymous user row."""
     authorization = authorize_by_password(
-        context, grower=grower, password=password, field="password"
+        context, grower=grower, password=password, field="password", is_exclusive=True
     )
     async with authorization as (session, user):
         blockers = await get_blockers(session, user_id=user.id)
@@ -51,15 +54,20 @@ async def delete_account(context: AppContext, *, grower: Grower, password: str) 
                 ErrorCode.DELETION_BLOCKED, "The account has open requests, open orders or funds."
             )
         await _erase_related_rows(session, user)
-        _anonymize_user(user, context.clock.now())
+        now = context.clock.now()
+        _anonymize_user(user, now)
+        await record_audit(
+            session, actor=Actor(name="grower"), action="grower.delete", subject_id=user.id, now=now
+        )
 
 
 async def _erase_related_rows(session: AsyncSession, user: User) -> None:
     await revoke_user_sessions(session, user_id=user.id)
     for model in (Address, Binding, Notification):
         await session.execute(delete(model).filter_by(user_id=user.id))
-    for phone_model in (FranchiseApplication, ResetCode):
-        await session.execute(delete(phone_model).filter_by(phone=user.phone))
+    await session.execute(delete(IdempotencyRecord).filter_by(scope=build_user_scope(user.id)))
+    await session.execute(delete(ResetCode).filter_by(phone=user.phone))
+    await erase_applications(session, FranchiseApplication.phone == user.phone)
     await session.execute(
         update(PurchaseRequest).filter_by(user_id=user.id).values(address=_ERASED_ADDRESS, note="")
     )

@@ -8,7 +8,7 @@ from lanyuan.addresses.schemas import AddressQuery, AddressRead, AddressWrite
 from lanyuan.auth.dependencies import CurrentGrower
 from lanyuan.core.dependencies import Autocommit, Now, OptionalIdempotencyKey, Transaction
 from lanyuan.core.fields import Id
-from lanyuan.core.idempotency import run_idempotently
+from lanyuan.core.idempotency import build_user_scope, run_idempotently
 from lanyuan.core.pagination import Page
 
 router = APIRouter(prefix="/addresses", tags=["addresses"])
@@ -33,7 +33,7 @@ async def create_address(
     """A grower's first address becomes the default."""
     address_id = await run_idempotently(
         session,
-        scope=f"address:{grower.id}",
+        scope=build_user_scope(grower.id),
         key=idempotency_key,
         payload=data,
         now=now,

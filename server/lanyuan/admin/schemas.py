@@ -23,7 +23,7 @@ class AuditRecordRead(Schema):
     id: Id
     at: datetime
     actor_name: str
-    staff_id: Id | None = Field(description="Null for the operator at the command line.")
+    staff_id: Id | None = Field(description="Null for the operator and for a grower.")
     action: str = Field(description="`resource.verb`, such as `order.transition`.")
     subject_id: str | None
     changes: dict[str, Any]

@@ -28,7 +28,7 @@ router = APIRouter(tags=["applications"])
 admin_router = APIRouter(tags=["applications"])
 
 
-@router.post("/applications", status_code=201, responses=declare_errors(404, 429))
+@router.post("/applications", status_code=201, responses=declare_errors(429))
 async def create_application(
     data: ApplicationCreate,
     client_address: ClientAddress,

@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from hashlib import sha256
 from secrets import token_urlsafe
 
-from sqlalchemy import Boolean, literal_column, select
+from sqlalchemy import Boolean, ColumnElement, delete, literal_column, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -21,7 +21,7 @@ from lanyuan.applications.schemas import (
 from lanyuan.core.audit import Actor, record_audit
 from lanyuan.core.audited_rows import get_row, lock_row
 from lanyuan.core.errors import NotFoundError
-from lanyuan.core.idempotency import run_idempotently
+from lanyuan.core.idempotency import IdempotencyRecord, run_idempotently
 from lanyuan.core.pagination import Keyset, Page, fetch_page
 from lanyuan.core.rate_limits import RateLimit
 from lanyuan.core.state_machine import StateMachine
@@ -41,6 +41,7 @@ APPLICATION_STATES = StateMachine(
     },
 )
 
+_IDEMPOTENCY_SCOPE = "application"
 _KEYSET = Keyset(FranchiseApplication.id, descending=True)
 
 
@@ -66,7 +67,7 @@ async def submit_application(
 
     receipt_id = await run_idempotently(
         session,
-        scope="application",
+        scope=_IDEMPOTENCY_SCOPE,
         key=idempotency_key,
         payload=data,
         now=now,
@@ -130,10 +131,23 @@ async def delete_application(
     session: AsyncSession, *, application_id: int, actor: Actor, now: datetime
 ) -> None:
     """Erase an applicant's personal data. The audit record keeps none of it."""
-    await session.delete(await lock_row(session, FranchiseApplication, application_id))
+    await lock_row(session, FranchiseApplication, application_id)
+    await erase_applications(session, FranchiseApplication.id == application_id)
     await record_audit(
         session, actor=actor, action="application.delete", subject_id=application_id, now=now
     )
+
+
+async def erase_applications(session: AsyncSession, condition: ColumnElement[bool]) -> None:
+    """Delete the matching applications with their receipts and idempotency records."""
+    receipt_ids = select(ApplicationReceipt.id).join(FranchiseApplication).where(condition)
+    await session.execute(
+        delete(IdempotencyRecord).where(
+            IdempotencyRecord.scope == _IDEMPOTENCY_SCOPE,
+            IdempotencyRecord.resource_id.in_(receipt_ids),
+        )
+    )
+    await session.execute(delete(FranchiseApplication).where(condition))
 
 
 async def _find_or_create_application(

@@ -14,7 +14,10 @@ from lanyuan.core.models import Base
 
 
 class IdempotencyRecord(Base):
-    """Kept indefinitely, because a phone may resend a write after any time offline."""
+    """Never expires, because a phone may resend a write after any time offline.
+
+    `fingerprint` can confirm a guess of the body, so it is erased with the personal data in it.
+    """
 
     __tablename__ = "idempotency_records"
 
@@ -31,6 +34,10 @@ _IS_RECORD = (IdempotencyRecord.scope == bindparam("record_scope")) & (
 _CLAIM = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
 _READ = select(IdempotencyRecord.fingerprint, IdempotencyRecord.resource_id).where(_IS_RECORD)
 _COMPLETE = update(IdempotencyRecord).where(_IS_RECORD)
+
+
+def build_user_scope(user_id: int) -> str:
+    return f"user:{user_id}"
 
 
 async def run_idempotently(

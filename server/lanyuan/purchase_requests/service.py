@@ -12,7 +12,7 @@ from lanyuan.core.direct_reads import fetch_session_rows
 from lanyuan.core.error_codes import FieldCode
 from lanyuan.core.errors import IllegalTransitionError, InvalidFieldsError, NotFoundError
 from lanyuan.core.history import build_event
-from lanyuan.core.idempotency import run_idempotently
+from lanyuan.core.idempotency import build_user_scope, run_idempotently
 from lanyuan.core.pagination import Keyset, Page, fetch_page_directly
 from lanyuan.jobs.models import JobKind
 from lanyuan.jobs.service import enqueue_job
@@ -121,7 +121,7 @@ async def submit_request(
     """A replayed key returns the original request, whatever has changed since."""
     request_id = await run_idempotently(
         session,
-        scope=f"request:{user_id}",
+        scope=build_user_scope(user_id),
         key=idempotency_key,
         payload=data,
         now=now,

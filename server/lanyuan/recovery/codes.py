@@ -19,7 +19,8 @@ CODE_LIFETIME = timedelta(minutes=5)
 MAX_GUESS_COUNT = 5
 RESEND_LIMIT = RateLimit("resetCodeResend", max_hits=1, window=timedelta(seconds=60))
 DAILY_SEND_LIMIT = RateLimit("resetCodeDaily", max_hits=10, window=timedelta(days=1))
-CLIENT_SEND_LIMIT = RateLimit("resetCodeClient", max_hits=60, window=timedelta(hours=1))
+# A carrier or a meeting room puts many growers behind one address. The two limits above bound SMS.
+CLIENT_SEND_LIMIT = RateLimit("resetCodeClient", max_hits=600, window=timedelta(hours=1))
 
 
 def _compute_digest(context: AppContext, text: str) -> bytes:
@@ -96,5 +97,7 @@ async def redeem_code(
     await session.delete(reset_code)
     # Staff may have changed the account's phone since the code was sent.
     return await session.scalar(
-        select(User).filter_by(id=reset_code.user_id, phone=proof.phone).with_for_update()
+        select(User)
+        .filter_by(id=reset_code.user_id, phone=proof.phone)
+        .with_for_update(key_share=True)
     )

@@ -39,7 +39,7 @@ async def recover_account(proof: PhoneProof, context: Context) -> RecoveredAccou
     return RecoveredAccountRead(account=await service.recover_account(context, proof=proof))
 
 
-@router.post("/me/password", status_code=204, responses=declare_errors(423))
+@router.post("/me/password", status_code=204, responses=declare_errors(423, 429))
 async def change_password(change: PasswordChange, grower: CurrentGrower, context: Context) -> None:
     """Ends the account's other sessions."""
     await service.change_password(context, grower=grower, change=change)

@@ -1,11 +1,12 @@
 from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from contextlib import AbstractAsyncContextManager, asynccontextmanager
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from lanyuan.auth.lockout import check_lock, clear_sign_in_failures, get_lock_expiry, record_attempt
+from lanyuan.auth.lockout import clear_sign_in_failures
 from lanyuan.auth.models import Realm
+from lanyuan.auth.password_check import check_password
 from lanyuan.auth.sessions import Grower, revoke_user_sessions
 from lanyuan.core.context import AppContext
 from lanyuan.core.error_codes import ErrorCode, FieldCode
@@ -35,34 +36,19 @@ async def _authorize_by_code(
     raise InvalidResetCodeError
 
 
-@asynccontextmanager
-async def authorize_by_password(
-    context: AppContext, *, grower: Grower, password: str, field: str
-) -> AsyncIterator[tuple[AsyncSession, User]]:
-    """Yield a transaction that holds the grower's row lock, if `password` is theirs.
-
-    A wrong password is reported for `field` and counts towards the sign-in lock, so a stolen
-    token gives no extra guesses. No connection is held during hashing.
-    """
-    async with context.database.autocommit() as session:
-        locked_until = await get_lock_expiry(session, realm=Realm.GROWER, account=grower.account)
-        check_lock(locked_until, context.clock.now())
-        password_hash = await session.scalar(select(User.password_hash).filter_by(id=grower.id))
-    is_correct = await context.passwords.verify_password(password, password_hash)
-
-    now = context.clock.now()
-    async with context.database.transaction() as session:
-        # Matching the hash again keeps a concurrent password reset from being overtaken.
-        unchanged_user = select(User).filter_by(id=grower.id, password_hash=password_hash)
-        user = await session.scalar(unchanged_user.with_for_update()) if is_correct else None
-        locked_until = await record_attempt(
-            session, realm=Realm.GROWER, account=grower.account, is_correct=bool(user), now=now
-        )
-        if user is not None and locked_until is None:
-            yield session, user
-            return
-    check_lock(locked_until, now)
-    raise InvalidFieldsError({field: FieldCode.WRONG_PASSWORD}, f"{field} is wrong.")
+def authorize_by_password(
+    context: AppContext, *, grower: Grower, password: str, field: str, is_exclusive: bool = False
+) -> AbstractAsyncContextManager[tuple[AsyncSession, User]]:
+    """`check_password` for a signed-in grower. A wrong password is reported for `field`."""
+    return check_password(
+        context,
+        realm=Realm.GROWER,
+        account=grower.account,
+        password=password,
+        read_owner=select(User).filter_by(id=grower.id),
+        error=InvalidFieldsError({field: FieldCode.WRONG_PASSWORD}, f"{field} is wrong."),
+        is_exclusive=is_exclusive,
+    )
 
 
 async def recover_account(context: AppContext, *, proof: PhoneProof) -> str:

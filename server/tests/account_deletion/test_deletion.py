@@ -3,6 +3,7 @@ import asyncio
 import pytest
 from sqlalchemy import select, text
 
+from lanyuan.core.idempotency import IdempotencyRecord
 from lanyuan.ledger.models import Account
 from lanyuan.metadata import metadata
 from lanyuan.orders.models import Order, OrderStatus
@@ -64,6 +65,29 @@ async def test_deletion_leaves_no_personal_data_in_any_table(
     personal_data = [*profile.values(), "王芳", "Gate 3", "13800000000", "Ask for my son"]
     assert response.status_code == 204
     assert [value for value in personal_data if value in dump] == []
+
+
+async def test_deletion_leaves_no_digest_of_a_submitted_form(grower, grower_client, database):
+    common = {"phone": grower.phone, "region": "青州"}
+    forms = {
+        "/addresses": common | {"contact": "王芳", "detail": "3 号门"},
+        "/applications": common | {"name": "王芳", "scale": "5亩"},
+    }
+    for path, form in forms.items():
+        response = await grower_client.post(path, json=form, headers={"Idempotency-Key": path})
+        response.raise_for_status()
+
+    await delete_account(grower_client)
+
+    async with database.autocommit() as session:
+        assert list(await session.scalars(select(IdempotencyRecord))) == []
+
+
+async def test_deletion_is_audited(grower, grower_client, staff_client):
+    await delete_account(grower_client)
+
+    [record] = (await staff_client.get("/admin/audit-records")).json()["items"]
+    assert (record["action"], record["subjectId"]) == ("grower.delete", str(grower.id))
 
 
 async def test_deletion_keeps_financial_records(factory, grower, grower_client, staff_client):

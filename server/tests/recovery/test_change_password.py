@@ -1,3 +1,7 @@
+import asyncio
+
+from lanyuan.core import passwords
+from lanyuan.shop.models import Binding
 from tests.factories import PASSWORD
 
 NEW_PASSWORD = "another password"
@@ -36,3 +40,18 @@ async def test_five_wrong_passwords_lock_further_attempts(grower_client):
 
     assert statuses == [422, 422, 422, 422, 423]
     assert (await change_password(grower_client)).status_code == 423
+
+
+async def test_change_is_refused_while_hashing_is_saturated(grower_client, monkeypatch):
+    monkeypatch.setattr(passwords, "MAX_PENDING_CHECKS", 0)
+
+    assert (await change_password(grower_client)).status_code == 429
+
+
+async def test_change_does_not_wait_for_a_price_import(database, factory, grower, grower_client):
+    spec = await factory.create_spec(await factory.create_variety())
+    async with database.transaction() as session, asyncio.timeout(10):
+        session.add(Binding(user_id=grower.id, spec_id=spec.id))
+        await session.flush()
+
+        assert (await change_password(grower_client)).status_code == 204
