@@ -74,6 +74,16 @@ export function reviseLine(
   );
 }
 
+/** Takes over each held revision that no longer affects the chosen month or quantity. */
+export function recheckRevisions(
+  lines: readonly CartLine[],
+  arrivalMonth: string | null,
+): CartLine[] {
+  return lines.map(line =>
+    line.revision ? reviseLine(line, line.revision, arrivalMonth) : line,
+  );
+}
+
 /** Applies every revision. Withdrawn and unquoted lines leave the cart, and quantities stay as typed. */
 export function acceptRevisions(lines: readonly CartLine[]): CartLine[] {
   return lines.flatMap(line => {

@@ -1,6 +1,10 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { upsertLine, type CartLine, type Offer } from '../domain/cart';
-import { acceptRevisions, reviseLine } from '../domain/cartRevision';
+import {
+  acceptRevisions,
+  recheckRevisions,
+  reviseLine,
+} from '../domain/cartRevision';
 import type { RequestCreate } from '../services/api/generated';
 import { accountErased, selectUserId } from './session';
 import type { AppThunk, RootState } from './types';
@@ -44,7 +48,11 @@ function updateCart(
 ): void {
   const cart = state.byUserId[userId] ?? EMPTY_CART;
   if (cart.pendingSubmission === null) {
-    state.byUserId[userId] = { ...cart, ...getChanges(cart) };
+    const changedCart = { ...cart, ...getChanges(cart) };
+    state.byUserId[userId] = {
+      ...changedCart,
+      lines: recheckRevisions(changedCart.lines, changedCart.arrivalMonth),
+    };
   }
 }
 

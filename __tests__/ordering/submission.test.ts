@@ -1,7 +1,13 @@
-import { addCartLine, linesAdded, selectCart } from '../../store/cart';
+import {
+  addCartLine,
+  detailsChanged,
+  linesAdded,
+  offersReceived,
+  selectCart,
+} from '../../store/cart';
 import { submitCart } from '../../store/checkout';
 import { accountErased, sessionStarted } from '../../store/session';
-import { createLine, createLines } from '../support/offers';
+import { createLine, createLines, createOffer } from '../support/offers';
 import { createSession, createTestPhone } from '../support/phone';
 import { createErrorResponse } from '../support/server';
 
@@ -115,4 +121,17 @@ test("deleting an account erases that account's cart", async () => {
   store.dispatch(accountErased({ userId }));
 
   expect(store.getState().cart.byUserId).toEqual({});
+});
+
+test('a changed month needs no confirmation once another month is chosen', async () => {
+  const { store } = await startWithCart({});
+  store.dispatch(detailsChanged({ userId, arrivalMonth: '2025-03' }));
+  const offers = [createOffer({ months: ['2025-04'] })];
+  store.dispatch(offersReceived({ userId, specIds: ['1'], offers }));
+
+  store.dispatch(detailsChanged({ userId, arrivalMonth: '2025-04' }));
+
+  expect(selectCart(store.getState()).lines[0]).toEqual(
+    createLine({ months: ['2025-04'] }),
+  );
 });

@@ -1,122 +1,59 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RowCard } from '../../components/Card';
-import {
-  ControlledTextField,
-  PhoneField,
-} from '../../components/forms/ControlledTextField';
-import { RegionField } from '../../components/forms/RegionField';
-import { SubmitButton } from '../../components/forms/SubmitButton';
-import { SwitchRow } from '../../components/forms/SwitchRow';
-import { IconAction } from '../../components/IconAction';
 import { BackHeader } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollContent } from '../../components/layout/ScrollContent';
-import { useIsOffline } from '../../hooks/useIsOffline';
-import { useAddressForm, type AddressFormParams } from './useAddressForm';
+import { QueryContent } from '../../components/states/QueryContent';
+import { SkeletonCards } from '../../components/states/skeletons';
+import { StateMessage } from '../../components/states/StateMessage';
+import { useListAddressesQuery } from '../../services/api/endpoints/addresses';
+import type { AddressRead } from '../../services/api/generated';
+import { AddressForm } from './AddressForm';
 
-const MAX_CONTACT_LENGTH = 50;
-const MAX_DETAIL_LENGTH = 200;
+/** Route parameters outlive a session, so they hold an address's id and none of its text. */
+type AddressFormScreenProps = StaticScreenProps<
+  { addressId?: string; isForCart?: boolean } | undefined
+>;
 
 export function AddressFormScreen({
   route,
-}: StaticScreenProps<AddressFormParams | undefined>): ReactElement {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  const address = route.params?.address;
-  const { form, saveAddress, confirmDeletion, isDeleting } = useAddressForm(
-    route.params ?? {},
+}: AddressFormScreenProps): ReactElement {
+  const { addressId, isForCart } = route.params ?? {};
+  return addressId === undefined ? (
+    <AddressForm isForCart={isForCart} />
+  ) : (
+    <SavedAddressForm addressId={addressId} />
   );
-  const { control } = form;
+}
+
+function SavedAddressForm({ addressId }: { addressId: string }): ReactElement {
+  const { t } = useTranslation();
+  const query = useListAddressesQuery({}, { refetchOnMountOrArgChange: false });
+  // The first match is kept, so that a reload of the list cannot discard typed text.
+  const [address, setAddress] = useState<AddressRead>();
+  if (address) {
+    return <AddressForm address={address} />;
+  }
+  const match = query.currentData?.items.find(({ id }) => id === addressId);
+  if (match) {
+    setAddress(match);
+  }
   return (
     <Screen
-      header={
-        <BackHeader
-          title={t(address ? 'addresses.edit' : 'addresses.add')}
-          actions={
-            address && (
-              <IconAction
-                icon="trash-outline"
-                color="error"
-                label={t('addresses.delete')}
-                onPress={() => confirmDeletion(address)}
-                disabled={isOffline || isDeleting}
-                testID="delete-address"
-              />
-            )
-          }
-        />
-      }
-      footer={
-        <SubmitButton
-          title={t('common.save')}
-          onPress={saveAddress}
-          loading={form.formState.isSubmitting}
-          testID="save-address"
-        />
-      }
+      header={<BackHeader title={t('addresses.edit')} />}
       testID="address-form-screen"
     >
-      <ScrollContent>
-        <ControlledTextField
-          control={control}
-          name="contact"
-          label={t('addresses.contact')}
-          rules={{
-            validate: text =>
-              text.trim() !== '' || t('addresses.contactRequired'),
-          }}
-          maxLength={MAX_CONTACT_LENGTH}
-          autoComplete="name"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('phone')}
-          testID="address-contact"
-        />
-        <PhoneField
-          control={control}
-          name="phone"
-          label={t('addresses.phone')}
-          testID="address-phone"
-        />
-        <RegionField
-          control={control}
-          name="region"
-          label={t('addresses.region')}
-          testID="address-region"
-        />
-        <ControlledTextField
-          control={control}
-          name="detail"
-          label={t('addresses.detail')}
-          placeholder={t('addresses.detailPlaceholder')}
-          rules={{
-            validate: text =>
-              text.trim() !== '' || t('addresses.detailRequired'),
-          }}
-          maxLength={MAX_DETAIL_LENGTH}
-          autoComplete="street-address"
-          multiline
-          testID="address-detail"
-        />
-        <RowCard>
-          <Controller
-            control={control}
-            name="isDefault"
-            render={({ field }) => (
-              <SwitchRow
-                label={t('addresses.makeDefault')}
-                hint={t('addresses.defaultHint')}
-                value={field.value}
-                onChange={field.onChange}
-                testID="address-default"
-              />
-            )}
+      <QueryContent query={query} skeleton={<SkeletonCards count={3} />}>
+        {() => (
+          <StateMessage
+            icon="help-circle-outline"
+            tone="neutral"
+            title={t('states.notFoundTitle')}
+            message={t('states.notFoundMessage')}
+            testID="error-state"
           />
-        </RowCard>
-      </ScrollContent>
+        )}
+      </QueryContent>
     </Screen>
   );
 }

@@ -45,7 +45,9 @@ export function AddressesScreen(): ReactElement {
             items.map(address => (
               <Card
                 key={address.id}
-                onPress={() => navigation.navigate('AddressForm', { address })}
+                onPress={() =>
+                  navigation.navigate('AddressForm', { addressId: address.id })
+                }
                 style={layout.row}
                 testID={`address-${address.id}`}
               >

@@ -20,16 +20,16 @@ import type { AddressRead, AddressWrite } from '../../services/api/generated';
 import { detailsChanged } from '../../store/cart';
 import { useAppDispatch } from '../../store/hooks';
 
-export type AddressFormParams = {
+export interface AddressFormOptions {
   /** The address to edit; omitted for a new one. */
   address?: AddressRead;
   /** Selects the saved address in the cart. */
   isForCart?: boolean;
-};
+}
 
 type AddressValues = Required<AddressWrite>;
 
-interface AddressForm {
+interface AddressFormState {
   form: UseFormReturn<AddressValues>;
   saveAddress(): Promise<void>;
   confirmDeletion(address: AddressRead): Promise<void>;
@@ -39,7 +39,7 @@ interface AddressForm {
 export function useAddressForm({
   address,
   isForCart,
-}: AddressFormParams): AddressForm {
+}: AddressFormOptions): AddressFormState {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();

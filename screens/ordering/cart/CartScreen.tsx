@@ -51,11 +51,12 @@ export function CartScreen(): ReactElement {
 
   const addressQuery = useListAddressesQuery({});
   const addresses = addressQuery.currentData?.items;
+  const addressId = cart.pendingSubmission?.body.addressId ?? cart.addressId;
   // The default address is listed first. A chosen address that was deleted is not replaced by it.
   const address =
-    cart.addressId === null
+    addressId === null
       ? addresses?.[0]
-      : addresses?.find(({ id }) => id === cart.addressId);
+      : addresses?.find(({ id }) => id === addressId);
   const checkout = planCheckout({
     lines: cart.lines,
     addressId: address?.id,

@@ -54,6 +54,9 @@ export function useReorder(request: RequestRead): Reorder {
     const offers = await dispatch(
       fetchOffers(request.lines.map(line => line.specId)),
     );
+    if (!navigation.isFocused()) {
+      return;
+    }
     const { lines, remarks } = planReorder(request.lines, offers, cart.lines);
     const isConfirmed =
       remarks.length === 0 ||
