@@ -19,8 +19,10 @@ function getMapSchemes(platform) {
   return links.map(link => link.url.split(':')[0]);
 }
 
-test.each(Object.values(fonts))('the theme font %s is a bundled file', font => {
-  expect(readdirSync('assets/fonts')).toContain(`${font}.ttf`);
+test('the bundled fonts are exactly those of the theme', () => {
+  const expectedFiles = Object.values(fonts).map(font => `${font}.ttf`);
+
+  expect(readdirSync('assets/fonts').sort()).toEqual(expectedFiles.sort());
 });
 
 test.each(readdirSync('assets/fonts'))('iOS copies and registers %s', file => {

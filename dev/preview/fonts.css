@@ -3,10 +3,6 @@
   src: url('../../assets/fonts/Manrope-Bold.ttf');
 }
 @font-face {
-  font-family: Manrope-SemiBold;
-  src: url('../../assets/fonts/Manrope-SemiBold.ttf');
-}
-@font-face {
   font-family: Inter-Regular;
   src: url('../../assets/fonts/Inter-Regular.ttf');
 }
