@@ -39,6 +39,6 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
     { name: 'screenshots', testDir: 'e2e/screenshots' },
-    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 0 },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 20 * 60_000 },
   ],
 });

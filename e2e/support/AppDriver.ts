@@ -10,7 +10,7 @@ import {
 import type { Consent } from '../../store/preferences';
 import type { Credentials } from './accounts';
 import { createSession } from './api';
-import { getRunEnvironment, getServerTime } from './environment';
+import { getRunEnvironment } from './environment';
 
 interface StartOptions {
   /** A link path to open, such as `/varieties/1`. */
@@ -35,7 +35,6 @@ export class AppDriver {
 
   async install(options: PreviewOptions) {
     const { apiUrl } = getRunEnvironment();
-    await this.page.clock.install({ time: getServerTime() });
     await this.page.addInitScript(
       previewOptions => Object.assign(window, { previewOptions }),
       { ...options, apiUrl, isManualStart: true },
