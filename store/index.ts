@@ -13,7 +13,7 @@ import { selectToken } from './session';
 import { writeStatusChanged } from './storageStatus';
 import type { AppDispatch, RootState, ThunkExtra } from './types';
 
-export type { AppDispatch, AppThunk, RootState } from './types';
+export type { RootState } from './types';
 
 export type AppStore = Omit<Store<RootState>, 'dispatch'> & {
   dispatch: AppDispatch;

@@ -104,6 +104,26 @@ test('the production of a cancelled order says that it is frozen', async ({
   await expect(page.getByTestId('print-labels')).toBeHidden();
 });
 
+test('offline, a production order that was never opened can print its labels', async ({
+  app,
+  page,
+}) => {
+  await openSection(
+    { app, page },
+    getDemoAccount('qingzhou'),
+    'production-orders',
+  );
+  await page.getByTestId('production-card').first().waitFor();
+  await app.setOffline(true);
+
+  await page.getByTestId('production-card').first().click();
+
+  await expect(page.getByTestId('production-timeline')).toContainText(
+    'Planned at',
+  );
+  await expect(page.getByTestId('print-labels')).toBeEnabled();
+});
+
 test('every section is readable after an offline restart', async ({
   app,
   page,

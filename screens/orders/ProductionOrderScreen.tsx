@@ -20,12 +20,12 @@ import { Timeline } from '../../components/Timeline';
 import { toShanghaiDate } from '../../domain/dates';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasPermission } from '../../hooks/useHasPermission';
-import { useGetProductionOrderQuery } from '../../services/api/endpoints/orders';
 import type { ProductionOrderRead } from '../../services/api/generated';
 import { layout } from '../../styles/layout';
 import { ProductionStatusChip } from './statusChips';
 import { RecordLinks } from './RecordLinks';
 import { buildProductionTimeline } from './timelines';
+import { useProductionOrderQuery } from './useProductionOrderQuery';
 
 interface ProductionProps {
   production: ProductionOrderRead;
@@ -115,9 +115,7 @@ export function ProductionOrderScreen({
 }: StaticScreenProps<{ productionOrderId: string }>): ReactElement {
   const { t } = useTranslation();
   const canPrintLabels = useHasPermission('labels');
-  const query = useGetProductionOrderQuery({
-    productionOrderId: route.params.productionOrderId,
-  });
+  const query = useProductionOrderQuery(route.params.productionOrderId);
   const production = query.currentData;
   const title = production
     ? t('orders.production.productionOrderTitle', { number: production.number })

@@ -1,0 +1,31 @@
+import { toApiError } from '../../services/api/errors';
+import type { Page } from '../../services/api/paging';
+import type { QueryState } from './queryState';
+
+/** The record has no saved result of its own, and the server is unreachable. */
+export function needsListFallback(query: QueryState<unknown>): boolean {
+  return (
+    query.currentData === undefined &&
+    query.error !== undefined &&
+    toApiError(query.error).status === null
+  );
+}
+
+/** Returns `query`, with the record `id` of the saved list as its data while `needsListFallback`. */
+export function applyListFallback<Item extends { id: string }>(
+  query: QueryState<Item>,
+  listQuery: QueryState<{ pages: Page<Item>[] }>,
+  id: string,
+): QueryState<Item> {
+  if (!needsListFallback(query)) {
+    return query;
+  }
+  const currentData = listQuery.currentData?.pages
+    .flatMap(page => page.items)
+    .find(item => item.id === id);
+  return {
+    ...query,
+    currentData,
+    fulfilledTimeStamp: currentData && listQuery.fulfilledTimeStamp,
+  };
+}
