@@ -3,8 +3,8 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, column, delete, func, select
+from sqlalchemy.dialects.postgresql import JSONB, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.catalogue.models import Spec, Variety
@@ -26,7 +26,15 @@ _READ_BINDINGS = (
     .join_from(Binding, Spec)
     .join(Variety)
 )
-_INSERT = insert(Binding)
+# One JSON parameter holds all rows, which is much faster than one statement for each.
+_ROWS = (
+    func.jsonb_to_recordset(bindparam("rows", type_=JSONB))
+    .table_valued(
+        *(column(name, Binding.__table__.c[name].type) for name in BindingWrite.model_fields)
+    )
+    .render_derived(with_types=True)
+)
+_INSERT = insert(Binding).from_select(_ROWS.c.keys(), select(_ROWS))
 _UPSERT = _INSERT.on_conflict_do_update(
     index_elements=[Binding.user_id, Binding.spec_id],
     set_={name: _INSERT.excluded[name] for name in BindingTerms.model_fields},
@@ -55,7 +63,7 @@ async def upsert_bindings(
     # A fixed lock order keeps concurrent bulk writes from deadlocking.
     bindings = sorted(bindings, key=lambda binding: (binding.user_id, binding.spec_id))
     connection = await session.connection()
-    await connection.execute(_UPSERT, [dict(binding) for binding in bindings])
+    await connection.execute(_UPSERT, {"rows": [vars(binding) for binding in bindings]})
 
     terms_by_user_id: defaultdict[int, dict[str, Any]] = defaultdict(dict)
     for binding in bindings:

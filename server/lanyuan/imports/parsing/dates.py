@@ -4,7 +4,6 @@ import re
 import unicodedata
 from contextlib import suppress
 from datetime import date, datetime
-from functools import lru_cache
 
 TIME_OF_DAY = re.compile(r"[T ]\d{1,2}:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[AP]M)?", re.IGNORECASE)
 DATE_FORMATS = (
@@ -28,8 +27,6 @@ MONTH_SEPARATOR = re.compile(
 SUPPORTED_YEARS = range(1970, 2200)
 
 
-# Large files repeat a few dates and month lists, and `strptime` is slow.
-@lru_cache(maxsize=4096)
 def parse_date(text: str) -> date:
     """Parse a date such as `2027-03-15`, `2027/3/15` or `2027年3月15日`."""
     readings = _find_readings(_normalize_date_text(text), DATE_FORMATS)
@@ -40,7 +37,6 @@ def parse_date(text: str) -> date:
     return readings.pop()
 
 
-@lru_cache(maxsize=4096)
 def parse_months(text: str) -> tuple[str, ...]:
     """Parse a list of months into sorted, distinct `YYYY-MM` values."""
     items = MONTH_SEPARATOR.split(_normalize_date_text(text))

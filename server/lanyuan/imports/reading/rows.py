@@ -3,6 +3,7 @@
 import re
 from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass
+from functools import lru_cache, partial
 from typing import Any, TypeVar
 
 from pydantic import BaseModel, ValidationError
@@ -25,10 +26,11 @@ SPREADSHEET_ERRORS = frozenset(
 # `="0123"` is the usual way to keep digits as text in a CSV file.
 TEXT_FORMULA = re.compile(r'="([^"]*)"')
 ZERO_WIDTH_CHARACTERS = "\u200b\u2060\ufeff\u202c\u202d"
+CELL_CACHE_SIZE = 2048
 VALUE_REQUIRED = "a value is required"
 
 
-@dataclass(frozen=True, slots=True)
+@dataclass(slots=True)
 class Row:
     """`values` holds a parsed value, or None for an empty cell, for each column of the header."""
 
@@ -52,19 +54,25 @@ class RowSource:
             column.field: table.header.cells[index]
             for index, column in table.header.columns_by_index.items()
         }
+        # Most columns repeat a few values, and a cache hit is several times faster than parsing.
+        self._cell_parsers = [
+            (index, column.field, lru_cache(CELL_CACHE_SIZE)(partial(_parse_cell, column)))
+            for index, column in table.header.columns_by_index.items()
+        ]
 
     def __iter__(self) -> Iterator[Row]:
-        header = self.table.header
-        for row_number, raw_cells in self.table.rows:
-            cells = [_clean_cell(cell) if cell else cell for cell in raw_cells]
-            cells += [""] * (len(header.cells) - len(cells))
-            is_blank = not any(cells[index] for index in header.columns_by_index)
-            if is_blank or cells[: len(header.cells)] == header.cells:
+        width = len(self.table.header.cells)
+        for row_number, cells in self.table.rows:
+            cells += [""] * (width - len(cells))
+            if not self._has_data(cells):
                 continue
             self.row_count += 1
             if self.row_count > self.max_row_count:
                 raise InvalidFileError(f"the file has over {self.max_row_count:,} rows; split it")
-            if row := self._parse_row(row_number, cells):
+            if len(cells) > width and any(map(_clean_cell, cells[width:])):
+                message = "the row has more cells than the header; quote any value with a separator"
+                self.add_issue(row_number, None, message)
+            elif row := self._parse_row(row_number, cells):
                 yield row
 
     def add_issue(self, row_number: int, field: str | None, message: str) -> None:
@@ -95,22 +103,22 @@ class RowSource:
                 )
             return None
 
-    def _parse_row(self, row_number: int, cells: list[str]) -> Row | None:
+    def _has_data(self, cells: list[str]) -> bool:
+        """Return False for an empty row and for a repeat of the header."""
         header = self.table.header
-        if any(cells[len(header.cells) :]):
-            message = "the row has more cells than the header; quote any value with a separator"
-            self.add_issue(row_number, None, message)
-            return None
+        for index in header.columns_by_index:
+            if _clean_cell(cells[index]) not in ("", header.cells[index]):
+                return True
+        return False
 
+    def _parse_row(self, row_number: int, cells: list[str]) -> Row | None:
         values = {}
-        for index, column in header.columns_by_index.items():
+        for index, field, parse_cell in self._cell_parsers:
             try:
-                values[column.field] = _parse_cell(cells[index], column)
+                values[field] = parse_cell(cells[index])
             except ValueError as error:
-                is_quoted = cells[index] and not column.is_secret
-                quotation = f"{quote_cell(cells[index])}: " if is_quoted else ""
-                self.add_issue(row_number, column.field, f"{quotation}{error}")
-        return Row(row_number, values) if len(values) == len(header.columns_by_index) else None
+                self.add_issue(row_number, field, str(error))
+        return Row(row_number, values) if len(values) == len(self._cell_parsers) else None
 
 
 def _clean_cell(cell: str) -> str:
@@ -120,14 +128,20 @@ def _clean_cell(cell: str) -> str:
     return unescape_formula(text) if text.startswith("'") else text
 
 
-def _parse_cell(text: str, column: Column) -> object:
+def _parse_cell(column: Column, cell: str) -> object:
+    text = _clean_cell(cell)
+    if not text:
+        if column.is_value_required:
+            raise ValueError(VALUE_REQUIRED)
+        return None
     if text in SPREADSHEET_ERRORS:
-        raise ValueError("the cell holds a spreadsheet error")
-    if text:
+        raise ValueError(f"the cell holds the spreadsheet error {text}")
+    try:
         return column.parse(text)
-    if column.is_value_required:
-        raise ValueError(VALUE_REQUIRED)
-    return None
+    except ValueError as error:
+        if column.is_secret:
+            raise
+        raise ValueError(f"{quote_cell(text)}: {error}") from error
 
 
 def _find_field(schema: type[BaseModel], location: tuple[int | str, ...]) -> str | None:

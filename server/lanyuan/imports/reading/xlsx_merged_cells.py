@@ -3,8 +3,8 @@
 from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from typing import IO
+from xml.etree.ElementTree import iterparse
 
-from defusedxml.ElementTree import iterparse
 from openpyxl.worksheet.cell_range import CellRange
 from openpyxl.xml.constants import SHEET_MAIN_NS
 
@@ -19,6 +19,7 @@ CELL_TAG, FORMULA_TAG, VALUE_TAG, ROW_TAG, MERGE_TAG = (
 def read_merged_ranges(sheet_xml: IO[bytes]) -> list[CellRange]:
     """Return the merged ranges. Refuse a formula with no result, which also reads as empty."""
     merged_ranges = []
+    # openpyxl has read the start of this XML with defusedxml, which refuses entity declarations.
     for _, element in iterparse(sheet_xml):
         if element.tag == MERGE_TAG:
             merged_ranges.append(CellRange(element.attrib["ref"]))

@@ -1,6 +1,7 @@
 """Rows are copied into a temporary table and compared there, so memory does not grow with them."""
 
 from collections.abc import Iterator
+from operator import itemgetter
 from typing import Any
 
 from sqlalchemy import select, text
@@ -12,7 +13,7 @@ from lanyuan.imports.parsing.dates import parse_date
 from lanyuan.imports.parsing.numbers import parse_digit_text
 from lanyuan.imports.parsing.options import format_boolean, parse_boolean
 from lanyuan.imports.reading.columns import Column
-from lanyuan.imports.reading.rows import RowSource
+from lanyuan.imports.reading.rows import Row, RowSource
 from lanyuan.imports.tables.references import (
     VARIETY_COLUMN,
     NameIndex,
@@ -48,7 +49,11 @@ COLUMNS = (
     ),
     Column("is_revoked", "revoked", "已作废", parse_boolean, ("作废",)),
 )
+BATCH_FIELDS = ("batch_no", "nursery_name", "produced_on")
+_get_batch_cells = itemgetter("variety", *BATCH_FIELDS)
 
+# Keeps the sort and the joins of a million rows in memory.
+_RAISE_WORK_MEMORY = text("SET LOCAL work_mem = '128MB'")
 _CREATE_STAGING_TABLE = text("""
     CREATE TEMPORARY TABLE staged_codes (
         row_number integer, code text COLLATE "C", variety_id bigint, batch_no text COLLATE "C",
@@ -116,6 +121,7 @@ async def import_cup_codes(rows: RowSource, context: ImportContext) -> ChangeCou
 async def _stage_rows(rows: RowSource, context: ImportContext) -> None:
     varieties = await load_variety_index(context.session)
     connection = await context.session.connection()
+    await connection.execute(_RAISE_WORK_MEMORY)
     await connection.execute(_CREATE_STAGING_TABLE)
     driver_connection: Any = (await connection.get_raw_connection()).driver_connection
     async with driver_connection.cursor().copy("COPY staged_codes FROM STDIN") as copy:
@@ -125,25 +131,22 @@ async def _stage_rows(rows: RowSource, context: ImportContext) -> None:
 
 
 def _build_staged_rows(rows: RowSource, varieties: NameIndex) -> Iterator[tuple[object, ...]]:
+    # The rows of a batch are adjacent, so its values are checked once.
+    checked_cells, batch_values = None, None
     for row in rows:
-        variety_id = find_variety_id(varieties, row, rows)
-        if variety_id is None:
-            continue
-        values = {
-            "variety_id": variety_id,
-            "count": 1,
-            **row.select_values("batch_no", "nursery_name", "produced_on"),
-        }
-        if batch := rows.validate(row, BatchCreate, values):
-            yield (
-                row.number,
-                row.values["code"],
-                variety_id,
-                batch.batch_no,
-                batch.nursery_name,
-                batch.produced_on,
-                row.values.get("is_revoked"),
-            )
+        batch_cells = _get_batch_cells(row.values)
+        if batch_values is None or batch_cells != checked_cells:
+            checked_cells, batch_values = batch_cells, _check_batch(row, rows, varieties)
+        if batch_values:
+            yield row.number, row.values["code"], *batch_values, row.values.get("is_revoked")
+
+
+def _check_batch(row: Row, rows: RowSource, varieties: NameIndex) -> tuple[object, ...] | None:
+    variety_id = find_variety_id(varieties, row, rows)
+    values = {"variety_id": variety_id, "count": 1, **row.select_values(*BATCH_FIELDS)}
+    if variety_id is None or (batch := rows.validate(row, BatchCreate, values)) is None:
+        return None
+    return variety_id, batch.batch_no, batch.nursery_name, batch.produced_on
 
 
 def format_cup_code(record: Any) -> list[CsvCell]:
