@@ -27,24 +27,35 @@ UNREAD_PERIOD = timedelta(days=3)
 Timeline = dict[int, Callable[[Purchase, datetime], Awaitable[None]]]
 
 ORDERED: Timeline = {
-    0: Purchase.submit,
-    1: Purchase.review,
-    3: Purchase.accept,
-    5: Purchase.convert,
+    0: Purchase.submit_request,
+    1: Purchase.review_request,
+    3: Purchase.accept_request,
+    5: Purchase.convert_request,
 }
-GROWING: Timeline = ORDERED | {9: Purchase.pay_deposit, 10: Purchase.plan, 16: Purchase.start}
+GROWING: Timeline = ORDERED | {
+    9: Purchase.pay_deposit,
+    10: Purchase.plan_production,
+    16: Purchase.start_production,
+}
 DELIVERED: Timeline = GROWING | {
-    80: Purchase.finish,
+    80: Purchase.finish_production,
     86: Purchase.pay_balance,
-    88: Purchase.ship,
-    96: Purchase.settle,
+    88: Purchase.ship_order,
+    96: Purchase.settle_order,
 }
-TRANSFERRED: Timeline = DELIVERED | {40: Purchase.transfer, 62: Purchase.transfer}
+TRANSFERRED: Timeline = DELIVERED | {
+    40: Purchase.transfer_production,
+    62: Purchase.transfer_production,
+}
 PREPAID: Timeline = DELIVERED | {9: Purchase.pay_deposit_from_account}
 CORRECTED: Timeline = DELIVERED | {85: Purchase.reverse_wrong_payment}
 ORDER_CANCELLED: Timeline = GROWING | {30: Purchase.cancel_order}
-REQUEST_REJECTED: Timeline = {0: Purchase.submit, 1: Purchase.review, 2: Purchase.reject}
-REQUEST_CANCELLED: Timeline = {0: Purchase.submit, 1: Purchase.cancel_request}
+REQUEST_REJECTED: Timeline = {
+    0: Purchase.submit_request,
+    1: Purchase.review_request,
+    2: Purchase.reject_request,
+}
+REQUEST_CANCELLED: Timeline = {0: Purchase.submit_request, 1: Purchase.cancel_request}
 
 # The age in days, the timeline and the number of lines of each purchase.
 PURCHASES_BY_ACCOUNT: dict[str, list[tuple[int, Timeline, int]]] = {
@@ -104,13 +115,13 @@ def _plan_account_steps(session: AsyncSession, user_id: int) -> list[Step]:
     prepayment = PrepaymentCreate(amount_fen=6_000_000, note="Bank transfer 银行转账")
     refund = RefundCreate(amount_fen=120_000, note="Paid to your bank account 已退至银行账户")
 
-    async def prepay(now: datetime) -> None:
+    async def add_prepayment(now: datetime) -> None:
         await record_prepayment(session, user_id=user_id, data=prepayment, actor=OPERATOR, now=now)
 
-    async def pay_out(now: datetime) -> None:
+    async def add_payout(now: datetime) -> None:
         await record_refund(session, user_id=user_id, data=refund, actor=OPERATOR, now=now)
 
-    return [Step(330, prepay), Step(7, pay_out)]
+    return [Step(330, add_prepayment), Step(7, add_payout)]
 
 
 async def _plan_purchase_steps(

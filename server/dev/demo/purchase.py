@@ -42,7 +42,7 @@ class Purchase:
     production_order_ids: list[int] = field(default_factory=list)
     nursery_index: int = 0
 
-    async def submit(self, now: datetime) -> None:
+    async def submit_request(self, now: datetime) -> None:
         self.arrival_month = add_months(get_month(now), LEAD_TIME_MONTHS)
         # Today's bindings do not offer a past month, so they offer it for this call only.
         offered_months = [binding.months for binding, _qty in self.lines]
@@ -63,17 +63,17 @@ class Purchase:
             self.session, user_id=self.user_id, request_id=self.request_id, now=now
         )
 
-    async def review(self, now: datetime) -> None:
+    async def review_request(self, now: datetime) -> None:
         await self._move_request(RequestStatus.REVIEWING, "", now)
 
-    async def accept(self, now: datetime) -> None:
+    async def accept_request(self, now: datetime) -> None:
         await self._move_request(RequestStatus.ACCEPTED, "Supply confirmed. 货源已确认。", now)
 
-    async def reject(self, now: datetime) -> None:
+    async def reject_request(self, now: datetime) -> None:
         note = "Sold out for that month; please choose a later one. 该月已订满，请改选之后的月份。"
         await self._move_request(RequestStatus.REJECTED, note, now)
 
-    async def convert(self, now: datetime) -> None:
+    async def convert_request(self, now: datetime) -> None:
         total_fen = sum(line.qty * line.price_fen for line in self._build_lines())
         terms = OrderTerms(deposit_fen=total_fen * DEPOSIT_PERCENT // 100)
         self.order = await orders.convert_request(
@@ -81,7 +81,7 @@ class Purchase:
         )
 
     async def pay_deposit(self, now: datetime) -> None:
-        await self._pay(
+        await self._record_payment(
             PaymentCreate(type=EntryType.DEPOSIT, amount_fen=self.order.deposit_fen), now
         )
 
@@ -91,22 +91,22 @@ class Purchase:
             amount_fen=self.order.deposit_fen,
             source=PaymentSource.AVAILABLE,
         )
-        await self._pay(payment, now)
+        await self._record_payment(payment, now)
 
     async def pay_balance(self, now: datetime) -> None:
-        await self._pay(
+        await self._record_payment(
             PaymentCreate(type=EntryType.BALANCE, amount_fen=self.order.balance_fen), now
         )
 
     async def reverse_wrong_payment(self, now: datetime) -> None:
         payment = PaymentCreate(type=EntryType.BALANCE, amount_fen=self.order.balance_fen // 10)
-        entry_id = await self._pay(payment, now)
+        entry_id = await self._record_payment(payment, now)
         reason = ReasonInput(note="Wrong amount entered. 金额录入有误。")
         await ledger.reverse_entry(
             self.session, entry_id=entry_id, data=reason, actor=OPERATOR, now=now
         )
 
-    async def plan(self, now: datetime) -> None:
+    async def plan_production(self, now: datetime) -> None:
         for binding, qty in self.lines:
             data = ProductionOrderCreate(
                 spec_id=binding.spec_id,
@@ -120,20 +120,20 @@ class Purchase:
             )
             self.production_order_ids.append(created.id)
 
-    async def start(self, now: datetime) -> None:
+    async def start_production(self, now: datetime) -> None:
         for production_order_id in self.production_order_ids:
             await production.start_production(
                 self.session, production_order_id, data=NO_NOTE, actor=OPERATOR, now=now
             )
 
-    async def transfer(self, now: datetime) -> None:
+    async def transfer_production(self, now: datetime) -> None:
         self.nursery_index += 1
         data = TransferCreate(nursery_name=NURSERIES[self.nursery_index])
         await production.transfer_production(
             self.session, self.production_order_ids[0], data=data, actor=OPERATOR, now=now
         )
 
-    async def finish(self, now: datetime) -> None:
+    async def finish_production(self, now: datetime) -> None:
         for production_order_id in self.production_order_ids:
             await production.finish_production(
                 self.session, production_order_id, data=NO_NOTE, actor=OPERATOR, now=now
@@ -142,7 +142,7 @@ class Purchase:
             self.session, order_id=self.order.id, data=NO_NOTE, actor=OPERATOR, now=now
         )
 
-    async def ship(self, now: datetime) -> None:
+    async def ship_order(self, now: datetime) -> None:
         note = NoteInput(note="Sent by heated truck. 已由保温车发出。")
         await orders.ship_order(
             self.session, order_id=self.order.id, data=note, actor=OPERATOR, now=now
@@ -154,7 +154,7 @@ class Purchase:
             self.session, order_id=self.order.id, data=note, actor=OPERATOR, now=now
         )
 
-    async def settle(self, now: datetime) -> None:
+    async def settle_order(self, now: datetime) -> None:
         lab_fen = self.order.total_fen * LAB_PERCENT // 100
         platform_fen = self.order.total_fen * PLATFORM_PERCENT // 100
         nursery_fen = self.order.total_fen - lab_fen - platform_fen
@@ -184,7 +184,7 @@ class Purchase:
             now=now,
         )
 
-    async def _pay(self, data: PaymentCreate, now: datetime) -> int:
+    async def _record_payment(self, data: PaymentCreate, now: datetime) -> int:
         entry = await ledger.record_payment(
             self.session, order_id=self.order.id, data=data, actor=OPERATOR, now=now
         )

@@ -61,13 +61,13 @@ class LiveHub:
     async def listen_forever(self) -> None:
         while True:
             try:
-                await self._listen()
+                await self._listen_for_events()
             except psycopg.Error as error:
                 logger.warning("live_listener_disconnected", error=type(error).__name__)
             self.is_listening.clear()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
-    async def _listen(self) -> None:
+    async def _listen_for_events(self) -> None:
         async with await psycopg.AsyncConnection.connect(
             self._database_url,
             autocommit=True,

@@ -96,20 +96,24 @@ async def start_if_deposit_paid(
 async def mark_ready(
     session: AsyncSession, *, order_id: int, data: NoteInput, actor: Actor, now: datetime
 ) -> Order:
-    return await _transition(session, order_id, OrderStatus.READY, data, actor=actor, now=now)
+    return await _transition_order(session, order_id, OrderStatus.READY, data, actor=actor, now=now)
 
 
 async def ship_order(
     session: AsyncSession, *, order_id: int, data: NoteInput, actor: Actor, now: datetime
 ) -> Order:
-    return await _transition(session, order_id, OrderStatus.SHIPPED, data, actor=actor, now=now)
+    return await _transition_order(
+        session, order_id, OrderStatus.SHIPPED, data, actor=actor, now=now
+    )
 
 
 async def cancel_order(
     session: AsyncSession, *, order_id: int, data: NoteInput, actor: Actor, now: datetime
 ) -> Order:
     """Cancel an order and return what was paid for it to the available amount."""
-    order = await _transition(session, order_id, OrderStatus.CANCELLED, data, actor=actor, now=now)
+    order = await _transition_order(
+        session, order_id, OrderStatus.CANCELLED, data, actor=actor, now=now
+    )
     if order.paid_fen:
         movement = plan_escrow_release(order.paid_fen)
         order.deposit_paid_fen = order.balance_paid_fen = 0
@@ -150,7 +154,7 @@ async def set_status(
     await _notify_status(session, order=order, now=now)
 
 
-async def _transition(
+async def _transition_order(
     session: AsyncSession,
     order_id: int,
     target: OrderStatus,

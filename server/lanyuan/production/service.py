@@ -57,7 +57,7 @@ async def create_production_order(
     )
     session.add(production)
     await session.flush()
-    await _audit(session, "create", production, data.model_dump(), actor=actor, now=now)
+    await _audit_production(session, "create", production, data.model_dump(), actor=actor, now=now)
     await _notify_status(session, production=production, now=now)
     return production
 
@@ -80,7 +80,7 @@ async def update_plan(
     for name, value in data:
         setattr(production, name, value)
     await session.flush()
-    await _audit(session, "update", production, data.model_dump(), actor=actor, now=now)
+    await _audit_production(session, "update", production, data.model_dump(), actor=actor, now=now)
     await publish_change(
         session, user_id=order.user_id, kind=RecordKind.PRODUCTION_ORDER, record_id=production.id
     )
@@ -95,7 +95,9 @@ async def start_production(
         raise ConflictError(
             ErrorCode.PAYMENT_REQUIRED, f"The deposit of order {order.number} is unpaid."
         )
-    await _transition(session, production, ProductionStatus.GROWING, data, actor=actor, now=now)
+    await _transition_production(
+        session, production, ProductionStatus.GROWING, data, actor=actor, now=now
+    )
 
 
 async def transfer_production(
@@ -121,14 +123,18 @@ async def transfer_production(
     )
     production.transfers = [*production.transfers, transfer]
     production.nursery_name = data.nursery_name
-    await _transition(session, production, ProductionStatus.TRANSFERRED, data, actor=actor, now=now)
+    await _transition_production(
+        session, production, ProductionStatus.TRANSFERRED, data, actor=actor, now=now
+    )
 
 
 async def finish_production(
     session: AsyncSession, production_order_id: int, *, data: NoteInput, actor: Actor, now: datetime
 ) -> None:
     _order, production = await _lock_production_order(session, production_order_id)
-    await _transition(session, production, ProductionStatus.DONE, data, actor=actor, now=now)
+    await _transition_production(
+        session, production, ProductionStatus.DONE, data, actor=actor, now=now
+    )
 
 
 async def _lock_production_order(
@@ -172,7 +178,7 @@ async def _check_unplanned_qty(
         )
 
 
-async def _transition(
+async def _transition_production(
     session: AsyncSession,
     production: ProductionOrder,
     target: ProductionStatus,
@@ -186,11 +192,11 @@ async def _transition(
     production.status = target
     production.history = [*production.history, build_event(target, note=data.note, now=now)]
     await session.flush()
-    await _audit(session, "transition", production, changes, actor=actor, now=now)
+    await _audit_production(session, "transition", production, changes, actor=actor, now=now)
     await _notify_status(session, production=production, now=now)
 
 
-async def _audit(
+async def _audit_production(
     session: AsyncSession,
     verb: str,
     production: ProductionOrder,

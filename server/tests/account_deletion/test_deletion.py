@@ -115,14 +115,14 @@ async def test_deleted_account_can_neither_use_a_token_nor_sign_in(client, growe
 
 
 async def test_deletion_leaves_other_accounts_alone(connect, factory, grower_client):
-    neighbour = await factory.create_grower()
-    request = await factory.create_request(neighbour, note="Kept")
-    neighbour_client = connect(await factory.sign_in(neighbour))
+    other_grower = await factory.create_grower()
+    request = await factory.create_request(other_grower, note="Kept")
+    other_client = connect(await factory.sign_in(other_grower))
 
     (await delete_account(grower_client)).raise_for_status()
 
-    assert (await neighbour_client.get(f"/requests/{request.id}")).json()["note"] == "Kept"
-    assert len((await neighbour_client.get("/addresses")).json()["items"]) == 1
+    assert (await other_client.get(f"/requests/{request.id}")).json()["note"] == "Kept"
+    assert len((await other_client.get("/addresses")).json()["items"]) == 1
 
 
 async def test_wrong_password_deletes_nothing(grower_client):

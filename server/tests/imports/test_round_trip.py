@@ -22,7 +22,7 @@ def parse_csv(content):
 
 
 @pytest.fixture
-async def awkward_records(tables, factory):
+async def edge_case_records(tables, factory):
     for kind in TableKind:
         await tables.import_content(kind, read_template(kind))
     series = await factory.create_series(name="@series")
@@ -61,7 +61,7 @@ async def test_dry_run_counts_and_stores_nothing(tables):
         await tables.import_content(kind, read_template(kind))
 
 
-@pytest.mark.usefixtures("awkward_records")
+@pytest.mark.usefixtures("edge_case_records")
 @pytest.mark.parametrize("language", HeaderLanguage)
 @pytest.mark.parametrize("kind", TableKind)
 async def test_export_imports_back_unchanged(tables, kind, language):
@@ -73,7 +73,7 @@ async def test_export_imports_back_unchanged(tables, kind, language):
     assert await tables.export_content(kind, language) == exported
 
 
-@pytest.mark.usefixtures("awkward_records")
+@pytest.mark.usefixtures("edge_case_records")
 @pytest.mark.parametrize("kind", TableKind)
 async def test_exported_text_is_never_a_formula(tables, kind):
     cells = [cell for row in parse_csv(await tables.export_content(kind)) for cell in row]

@@ -22,20 +22,20 @@ def server_urls(database, settings, clock, tmp_path):
 
 async def test_change_in_one_process_reaches_only_its_owner_in_another(server_urls, factory):
     write_url, socket_url = server_urls
-    owner, neighbour = await factory.create_grower(), await factory.create_grower()
-    requests = [await factory.create_request(owner), await factory.create_request(neighbour)]
+    owner, other_grower = await factory.create_grower(), await factory.create_grower()
+    requests = [await factory.create_request(owner), await factory.create_request(other_grower)]
     staff_headers = await factory.sign_in(await factory.create_staff())
 
     async with (
         open_socket(socket_url.port, await factory.sign_in(owner)) as owner_socket,
-        open_socket(socket_url.port, await factory.sign_in(neighbour)) as neighbour_socket,
+        open_socket(socket_url.port, await factory.sign_in(other_grower)) as other_socket,
         AsyncClient(base_url=write_url, headers=staff_headers) as staff,
     ):
         for request in requests:
             (await staff.post(f"/admin/requests/{request.id}/review", json={})).raise_for_status()
 
-        # Events arrive in commit order, so a leak would be the neighbour's first frame.
-        frames = [await receive_frame(owner_socket), await receive_frame(neighbour_socket)]
+        # Events arrive in commit order, so a leak would be the other grower's first frame.
+        frames = [await receive_frame(owner_socket), await receive_frame(other_socket)]
 
     assert [frame["notification"]["number"] for frame in frames] == [
         request.number for request in requests
