@@ -18,6 +18,7 @@ from faults.payloads import MEBIBYTE
 
 MEMORY_CAP_BYTES = 512 * MEBIBYTE
 MAX_REFUSAL_SECONDS = 10
+MAX_PEAK_MEBIBYTES = 160
 JSON_PATH, IMAGE_PATH, IMPORT_PATH = "/applications", "/admin/images", "/admin/imports/growers"
 
 
@@ -82,6 +83,8 @@ async def run_limits(deployment: Deployment, client: RetryingClient, staff_token
     await client.send("GET", "/admin/growers", token=staff_token)
     if failures:
         raise FaultError(f"Not refused as expected in {MAX_REFUSAL_SECONDS} s: {failures}.")
+    if read_peak_mebibytes(deployment.api.pid) > MAX_PEAK_MEBIBYTES:
+        raise FaultError(f"The API process exceeded {MAX_PEAK_MEBIBYTES} MiB.")
 
 
 def read_peak_mebibytes(pid: int) -> int:

@@ -26,3 +26,11 @@ def test_every_list_in_a_request_has_a_maximum_length():
 
     assert arrays
     assert [array for array in arrays if "maxItems" not in array] == []
+
+
+async def test_many_unknown_members_are_one_error(staff_client):
+    body = {f"member{index}": 1 for index in range(101)}
+
+    response = await staff_client.post("/admin/series", json=body)
+
+    assert response.json()["fields"] == {"body": "invalid"}

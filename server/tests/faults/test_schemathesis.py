@@ -2,7 +2,6 @@
 
 import os
 import re
-import secrets
 from uuid import uuid4
 
 import hypothesis
@@ -25,10 +24,9 @@ from dev.databases import (
     migrate_database,
 )
 from dev.demo import load_demo_data
-from dev.processes import build_environment, run_server
+from dev.processes import build_environment, build_settings, run_server
 from lanyuan.core.clock import SystemClock
 from lanyuan.core.context import create_context
-from lanyuan.core.settings import Settings
 from lanyuan.users.models import User
 from tests.factories import Factory
 
@@ -69,13 +67,8 @@ def map_to_demo_ids(value, name=""):
 
 @pytest.fixture(scope="module")
 async def demo_context(tmp_path_factory):
-    settings = Settings(
-        database_url=build_database_url(f"lanyuan_test_{uuid4().hex[:12]}"),
-        redis_url=os.environ.get("REDIS_URL") or "redis://127.0.0.1:6379/0",
-        secret_key=secrets.token_hex(32),
-        public_base_url="https://lanyuan.test",
-        uploads_directory=tmp_path_factory.mktemp("uploads"),
-    )
+    database_url = build_database_url(f"lanyuan_test_{uuid4().hex[:12]}")
+    settings = build_settings(database_url, tmp_path_factory.mktemp("uploads"))
     context = create_context(settings, SystemClock(), bcrypt_rounds=4)
     create_database(settings.database_url)
     try:

@@ -81,7 +81,7 @@ class RowSource:
         if len(self.issues) == MAX_REPORTED_ISSUES:
             raise IssueLimitError
 
-    def validate(
+    def validate_values(
         self,
         row: Row,
         schema: type[Model],

@@ -161,7 +161,7 @@ async def _import_batch(
             "price_fen": row.values["price_fen"],
             "months": list(row.values["months"] or ()),
         }
-        if values != stored and (binding := rows.validate(row, BindingWrite, values)):
+        if values != stored and (binding := rows.validate_values(row, BindingWrite, values)):
             changed_bindings.append(binding)
             counts.created += stored is None
             counts.updated += stored is not None

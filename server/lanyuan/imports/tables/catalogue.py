@@ -93,7 +93,9 @@ class CatalogueImport:
     async def _apply_series(self, row: Row) -> tuple[int | None, Change]:
         if series_id := self.series_index.find_id(row.values["series"]):
             return series_id, Change.NONE
-        data = self.rows.validate(row, SeriesCreate, {"name": row.values["series"]}, "series")
+        data = self.rows.validate_values(
+            row, SeriesCreate, {"name": row.values["series"]}, "series"
+        )
         if data is None:
             return None, Change.NONE
         series = await service.create_series(self.session, data=data, **self.audit)
@@ -106,7 +108,9 @@ class CatalogueImport:
         values = {"series_id": series_id, **details}
         variety_id, change = self.variety_index.find_id(name), Change.NONE
         if variety_id is None:
-            data = self.rows.validate(row, VarietyCreate, {"name": name, **values}, "variety")
+            data = self.rows.validate_values(
+                row, VarietyCreate, {"name": name, **values}, "variety"
+            )
             if data is None:
                 return None, change
             variety = await service.create_variety(self.session, data=data, **self.audit)
@@ -115,7 +119,7 @@ class CatalogueImport:
             variety_id, change = variety.id, Change.CREATED
 
         if self.variety_repeats.check_agreement(row, variety_id, {"series": series_id, **details}):
-            update = self.rows.validate(row, VarietyUpdate, values)
+            update = self.rows.validate_values(row, VarietyUpdate, values)
             if update and has_changes(self.varieties[variety_id], update):
                 await service.update_variety(
                     self.session, variety_id=variety_id, data=update, **self.audit
@@ -128,13 +132,13 @@ class CatalogueImport:
         unit = row.select_values("unit")
         if key not in self.specs:
             values = {"variety_id": variety_id, **row.select_values(*SPEC_FIELDS)}
-            if data := self.rows.validate(row, SpecCreate, values):
+            if data := self.rows.validate_values(row, SpecCreate, values):
                 self.specs[key] = await service.create_spec(self.session, data=data, **self.audit)
                 self.spec_repeats.check_agreement(row, key, unit)
                 return Change.CREATED
         elif unit and self.spec_repeats.check_agreement(row, key, unit):
             spec = self.specs[key]
-            update = self.rows.validate(row, SpecUpdate, unit)
+            update = self.rows.validate_values(row, SpecUpdate, unit)
             if update and has_changes(spec, update):
                 await service.update_spec(self.session, spec_id=spec.id, data=update, **self.audit)
                 return Change.UPDATED

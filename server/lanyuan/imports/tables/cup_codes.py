@@ -144,7 +144,7 @@ def _build_staged_rows(rows: RowSource, varieties: NameIndex) -> Iterator[tuple[
 def _check_batch(row: Row, rows: RowSource, varieties: NameIndex) -> tuple[object, ...] | None:
     variety_id = find_variety_id(varieties, row, rows)
     values = {"variety_id": variety_id, "count": 1, **row.select_values(*BATCH_FIELDS)}
-    if variety_id is None or (batch := rows.validate(row, BatchCreate, values)) is None:
+    if variety_id is None or (batch := rows.validate_values(row, BatchCreate, values)) is None:
         return None
     return variety_id, batch.batch_no, batch.nursery_name, batch.produced_on
 

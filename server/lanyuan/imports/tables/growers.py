@@ -48,10 +48,10 @@ async def import_growers(rows: RowSource, context: ImportContext) -> ChangeCount
             continue
         try:
             if account not in growers:
-                if data := rows.validate(row, GrowerCreate, row.select_values(*row.values)):
+                if data := rows.validate_values(row, GrowerCreate, row.select_values(*row.values)):
                     growers[account] = await _create_grower(data, context)
                     counts.created += 1
-            elif update := rows.validate(row, GrowerUpdate, values):
+            elif update := rows.validate_values(row, GrowerUpdate, values):
                 counts.updated += await _update_grower(growers[account], update, context)
         except ConflictError as error:
             for field in error.body.fields or ["account"]:
