@@ -1,3 +1,4 @@
+import type { PrintRecord } from '../domain/labels/history';
 import { createPrintJob } from '../domain/labels/job';
 import type { LabelContent } from '../domain/labels/layout';
 import { getLabelFont } from '../services/printing/labelFont';
@@ -6,8 +7,10 @@ import {
   type PrintOutcome,
 } from '../services/printing/printerSession';
 import {
+  printCancelled,
   printerProfileChanged,
   printRecorded,
+  printStarted,
   selectPrinterProfile,
   type SelectedPrinter,
 } from './labels';
@@ -34,6 +37,15 @@ export const printLabel =
     if (!font) {
       return { result: 'fontUnreadable' };
     }
+    const hasRecord = userId !== null && !isTest;
+    const record: PrintRecord = {
+      id: device.createUuid(),
+      fields: content.fields,
+      copies,
+      printerName: printer.name,
+      at: new Date().toISOString(),
+      result: 'failed',
+    };
     const profile = selectPrinterProfile(getState(), printer.id);
     const outcome = await getPrinterSession(device).print(
       printer.id,
@@ -41,6 +53,9 @@ export const printLabel =
       {
         interruptedJob: profile.interruptedJob,
         async saveInterruptedJob(interruptedJob) {
+          if (hasRecord) {
+            dispatch(printStarted({ userId, record }));
+          }
           dispatch(
             printerProfileChanged({ printerId: printer.id, interruptedJob }),
           );
@@ -49,17 +64,11 @@ export const printLabel =
       },
     );
 
-    const { result } = outcome;
-    if (userId && !isTest && result !== 'busy' && result !== 'cancelled') {
-      const record = {
-        id: device.createUuid(),
-        fields: content.fields,
-        copies,
-        printerName: printer.name,
-        at: new Date().toISOString(),
-        result: result === 'printed' ? ('ok' as const) : ('failed' as const),
-      };
-      dispatch(printRecorded({ userId, record }));
+    if (hasRecord && outcome.result === 'cancelled') {
+      dispatch(printCancelled({ userId }));
+    } else if (hasRecord && outcome.result !== 'busy') {
+      const result = outcome.result === 'printed' ? 'ok' : 'failed';
+      dispatch(printRecorded({ userId, record: { ...record, result } }));
     }
     return outcome;
   };

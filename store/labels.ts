@@ -1,4 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  type PayloadAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { REHYDRATE } from 'redux-persist';
 import type { LabelDraft } from '../domain/labels/draft';
 import { addRecord, type PrintRecord } from '../domain/labels/history';
 import type { InterruptedJob } from '../domain/labels/job';
@@ -17,6 +22,8 @@ export interface SelectedPrinter {
 interface AccountLabels {
   draft: LabelDraft | null;
   history: PrintRecord[];
+  /** The failed record of the running job. It enters the history if the app is killed before the job ends. */
+  pendingRecord?: PrintRecord;
 }
 
 interface PrinterProfile {
@@ -51,6 +58,21 @@ function getAccount(state: LabelsState, userId: string): AccountLabels {
   return (state.byUserId[userId] ??= { ...EMPTY_ACCOUNT });
 }
 
+type RestoreAction = PayloadAction<Partial<LabelsState> | undefined>;
+
+function isRestoreAction(action: UnknownAction): action is RestoreAction {
+  return action.type === REHYDRATE && action.key === 'labels';
+}
+
+function recordKilledJob({
+  pendingRecord,
+  ...account
+}: AccountLabels): AccountLabels {
+  return pendingRecord
+    ? { ...account, history: addRecord(account.history, pendingRecord) }
+    : account;
+}
+
 const labelsSlice = createSlice({
   name: 'labels',
   initialState,
@@ -58,9 +80,16 @@ const labelsSlice = createSlice({
     draftSaved(state, { payload }: UserAction<{ draft: LabelDraft }>) {
       getAccount(state, payload.userId).draft = payload.draft;
     },
+    printStarted(state, { payload }: UserAction<{ record: PrintRecord }>) {
+      getAccount(state, payload.userId).pendingRecord = payload.record;
+    },
+    printCancelled(state, { payload }: UserAction) {
+      delete getAccount(state, payload.userId).pendingRecord;
+    },
     printRecorded(state, { payload }: UserAction<{ record: PrintRecord }>) {
       const account = getAccount(state, payload.userId);
       account.history = addRecord(account.history, payload.record);
+      delete account.pendingRecord;
     },
     historyCleared(state, { payload }: UserAction) {
       getAccount(state, payload.userId).history = [];
@@ -83,11 +112,25 @@ const labelsSlice = createSlice({
     builder.addCase(accountErased, (state, { payload }) => {
       delete state.byUserId[payload.userId];
     });
+    // redux-persist keeps a member that this reducer changes, and restores the others itself.
+    builder.addMatcher(isRestoreAction, (state, { payload }) => {
+      const accounts = Object.entries(payload?.byUserId ?? {});
+      if (accounts.some(([, account]) => account.pendingRecord)) {
+        state.byUserId = Object.fromEntries(
+          accounts.map(([userId, account]) => [
+            userId,
+            recordKilledJob(account),
+          ]),
+        );
+      }
+    });
   },
 });
 
 export const {
   draftSaved,
+  printStarted,
+  printCancelled,
   printRecorded,
   historyCleared,
   printerSelected,

@@ -16,10 +16,10 @@ const OUTLINE = {
 
 export const useLabelStyles = makeStyles(({ colors }) => ({
   canvas: {
-    gap: spacing.sm,
+    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     paddingTop: spacing.lg,
-    paddingBottom: spacing.sm,
+    paddingBottom: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.fill,
   },

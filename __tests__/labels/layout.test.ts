@@ -161,7 +161,7 @@ describe('the draft', () => {
 
   test('keeps a custom layout on a new paper', () => {
     const draft = updateSettings(buildDraft({ layout }), { paper: '60x40' });
-    expect(draft.layout.qr).toEqual(layout.qr);
+    expect(draft.layout).toContainEqual({ element: 'qr', ...layout.qr });
   });
 });
 

@@ -209,6 +209,31 @@ test('a printer that never answers a status query still prints', async () => {
   expect(printer.labels).toHaveLength(1);
 });
 
+test('Cancel does not wait for a connection attempt, and the job is never sent', async () => {
+  const { printer, session, startPrint } = setUpPrinter();
+  const outcome = startPrint();
+
+  session.cancelJob();
+
+  expect(await outcome).toEqual({ result: 'cancelled' });
+  await jest.advanceTimersByTimeAsync(5000);
+  expect(printer.receivedBytes).toEqual([]);
+});
+
+test('a disconnect after the whole job arrived is told apart from one before it', async () => {
+  const { printer, startPrint } = setUpPrinter();
+  const outcome = startPrint(buildDraft(), 99);
+  while (printer.labels.length === 0) {
+    await jest.advanceTimersByTimeAsync(100);
+  }
+
+  printer.dropConnection();
+
+  expect(await runTimersUntilSettled(outcome)).toEqual({
+    result: 'disconnectedWhilePrinting',
+  });
+});
+
 test('progress rises to 100 percent', async () => {
   const { session, print } = setUpPrinter();
   const percents = [];

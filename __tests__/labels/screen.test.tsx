@@ -5,8 +5,10 @@ import {
   createGestureController,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import { stackOptions } from '../../navigation/stackOptions';
 import { LabelsScreen } from '../../screens/labels/LabelsScreen';
 import { selectLabelDraft } from '../../store/labels';
+import { sessionStarted } from '../../store/session';
 import { createSession, createTestPhone, setAppState } from '../support/phone';
 import { renderWithProviders } from '../support/render';
 
@@ -16,7 +18,7 @@ async function renderLabels({ params, phone } = {}) {
   const onRender = jest.fn();
   const { store } = await renderWithProviders(
     <Profiler id="labels" onRender={onRender}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator {...stackOptions}>
         <Stack.Screen
           name="Labels"
           component={LabelsScreen}
@@ -28,7 +30,11 @@ async function renderLabels({ params, phone } = {}) {
   );
   // Lets the font load.
   await act(async () => {});
-  return { onRender, getSavedDraft: () => selectLabelDraft(store.getState()) };
+  return {
+    store,
+    onRender,
+    getSavedDraft: () => selectLabelDraft(store.getState()),
+  };
 }
 
 const typeMedium = text =>
@@ -74,6 +80,15 @@ describe('the draft', () => {
     );
     await act(async () => screen.unmount());
     expect(getSavedDraft().fields).toMatchObject(prefill);
+  });
+
+  test("does not take one account's production order for the next account", async () => {
+    const prefill = { productionNo: 'PO-2501-0007' };
+    const { store } = await renderLabels({ params: { prefill } });
+    await act(async () =>
+      store.dispatch(sessionStarted(createSession({ id: '2' }))),
+    );
+    expect(screen.getByLabelText('Production number')).toHaveDisplayValue('');
   });
 });
 

@@ -1,3 +1,4 @@
+import { getPrinterSession } from '../../services/printing/printerSession';
 import { printLabel } from '../../store/labelPrinting';
 import {
   draftSaved,
@@ -58,6 +59,48 @@ test('a test label leaves no record', async () => {
   const { store } = await setUp();
   await store.dispatch(printLabel(PRINTER, { ...REQUEST, isTest: true }));
   expect(selectPrintHistory(store.getState())).toEqual([]);
+});
+
+describe('after an app restart', () => {
+  /** Starts a job and resolves while its bitmap is being sent. */
+  async function startJob({ phone, store }) {
+    const session = getPrinterSession(phone.device);
+    const outcome = store.dispatch(printLabel(PRINTER, REQUEST));
+    await new Promise(resolve =>
+      session.subscribe(
+        () => session.getState().progress?.phase === 'sending' && resolve(),
+      ),
+    );
+    return { session, outcome };
+  }
+
+  async function getRestoredResults({ phone, store }) {
+    await store.dispatch(saveSlice('labels'));
+    const { store: restartedStore } = await phone.startStore();
+    const history = selectPrintHistory(restartedStore.getState());
+    return history.map(record => record.result);
+  }
+
+  test('a job that was still running is recorded as failed', async () => {
+    const app = await setUp();
+    const { outcome } = await startJob(app);
+    expect(await getRestoredResults(app)).toEqual(['failed']);
+    await outcome;
+  });
+
+  test('a finished job has one record', async () => {
+    const app = await setUp();
+    await app.store.dispatch(printLabel(PRINTER, REQUEST));
+    expect(await getRestoredResults(app)).toEqual(['ok']);
+  });
+
+  test('a cancelled job has no record', async () => {
+    const app = await setUp();
+    const { session, outcome } = await startJob(app);
+    session.cancelJob();
+    await outcome;
+    expect(await getRestoredResults(app)).toEqual([]);
+  });
 });
 
 test('a job cut off inside the bitmap is recovered after an app restart', async () => {

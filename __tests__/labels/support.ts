@@ -37,7 +37,10 @@ export function buildDraft({ fields = {}, settings = {}, layout = {} } = {}) {
   return {
     ...draft,
     fields: { ...FIELDS, ...fields },
-    layout: { ...draft.layout, ...layout },
+    layout: draft.layout.map(position => ({
+      ...position,
+      ...layout[position.element],
+    })),
   };
 }
 

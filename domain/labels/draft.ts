@@ -21,8 +21,10 @@ export interface Range {
   max: number;
 }
 
-/** The top-left corner of each element, in millimetres from the top-left corner of the paper. */
-export type ElementPositions = Record<LabelElementName, Point>;
+/** The top-left corner of an element, in millimetres from the top-left corner of the paper. */
+export interface ElementPosition extends Point {
+  element: LabelElementName;
+}
 
 export interface LabelSettings {
   /** The gap between labels on the roll; 0 is continuous paper. */
@@ -38,7 +40,8 @@ export interface LabelSettings {
 
 export interface LabelDraft {
   fields: LabelFields;
-  layout: ElementPositions;
+  /** One entry for each element, in the order of `LABEL_ELEMENT_NAMES`. */
+  layout: ElementPosition[];
   locked: boolean;
   settings: LabelSettings;
 }
@@ -49,26 +52,26 @@ interface Paper {
   titleSizeDots: number;
   bodySizeDots: number;
   qrMmRange: Range;
-  defaultLayout: ElementPositions;
+  defaultLayout: ElementPosition[];
 }
 
 function createLayout(
   firstRowY: number,
   rowHeight: number,
   qr: Point,
-): ElementPositions {
+): ElementPosition[] {
   const getRow = (index: number): Point => ({
     x: MARGIN_MM,
     y: firstRowY + index * rowHeight,
   });
-  return {
-    productionNo: { x: MARGIN_MM, y: MARGIN_MM },
-    date: getRow(0),
-    stage: getRow(1),
-    employeeNo: getRow(2),
-    medium: getRow(3),
-    qr,
-  };
+  return [
+    { element: 'productionNo', x: MARGIN_MM, y: MARGIN_MM },
+    { element: 'date', ...getRow(0) },
+    { element: 'stage', ...getRow(1) },
+    { element: 'employeeNo', ...getRow(2) },
+    { element: 'medium', ...getRow(3) },
+    { element: 'qr', ...qr },
+  ];
 }
 
 export const PAPERS: Record<PaperName, Paper> = {
@@ -125,12 +128,16 @@ export function createDraft(date: string): LabelDraft {
 
 export function moveElement(
   draft: LabelDraft,
-  name: LabelElementName,
-  position: Point,
+  element: LabelElementName,
+  { x, y }: Point,
 ): LabelDraft {
-  return draft.locked
-    ? draft
-    : { ...draft, layout: { ...draft.layout, [name]: position } };
+  if (draft.locked) {
+    return draft;
+  }
+  const layout = draft.layout.map(position =>
+    position.element === element ? { element, x, y } : position,
+  );
+  return { ...draft, layout };
 }
 
 export function resetLayout(draft: LabelDraft): LabelDraft {
@@ -139,10 +146,8 @@ export function resetLayout(draft: LabelDraft): LabelDraft {
 
 function hasDefaultLayout({ layout, settings }: LabelDraft): boolean {
   const { defaultLayout } = PAPERS[settings.paper];
-  return LABEL_ELEMENT_NAMES.every(
-    name =>
-      layout[name].x === defaultLayout[name].x &&
-      layout[name].y === defaultLayout[name].y,
+  return defaultLayout.every(
+    ({ x, y }, index) => layout[index]?.x === x && layout[index].y === y,
   );
 }
 

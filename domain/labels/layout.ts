@@ -2,7 +2,6 @@ import { create as createQrCode } from 'qrcode';
 import {
   clamp,
   DOTS_PER_MM,
-  LABEL_ELEMENT_NAMES,
   MARGIN_MM,
   PAPERS,
   type LabelDraft,
@@ -67,6 +66,10 @@ export function clampToPaper(position: Point, size: Size, paper: Size): Point {
       max: paper.height - MARGIN_DOTS - size.height,
     }),
   };
+}
+
+export function toMillimetres({ x, y }: Point): Point {
+  return { x: x / DOTS_PER_MM, y: y / DOTS_PER_MM };
 }
 
 /** Returns the field whose text an element shows. */
@@ -151,16 +154,13 @@ export function layoutLabel(
     return layoutQr(text, settings.qrMm, caption);
   }
 
-  const elements = LABEL_ELEMENT_NAMES.flatMap(name => {
+  const elements = layout.flatMap(({ element: name, x, y }) => {
     const text = fields[getElementField(name)];
     if (text === '') {
       return [];
     }
     const content = layoutContent(name, text);
-    const position = {
-      x: layout[name].x * DOTS_PER_MM,
-      y: layout[name].y * DOTS_PER_MM,
-    };
+    const position = { x: x * DOTS_PER_MM, y: y * DOTS_PER_MM };
     return { name, ...content, ...clampToPaper(position, content, paper) };
   });
   return {

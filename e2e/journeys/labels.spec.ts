@@ -119,6 +119,21 @@ test.describe('the layout', () => {
     await expect(page.getByTestId('label-overlap')).toBeHidden();
   });
 
+  test('an element moves by 0.5 mm with the position buttons', async ({
+    page,
+    app,
+    launch,
+  }) => {
+    await launch();
+    await page.getByRole('button', { name: 'Adjust' }).click();
+    await page.getByTestId('label-position-element-qr').click();
+    await page.getByTestId('label-position-y-decrease').click();
+    await expect(page.getByTestId('label-element-qr')).toHaveAccessibleName(
+      'QR code, 31 mm from the left, 9 mm from the top',
+    );
+    await app.checkAccessibility();
+  });
+
   test('the printed bitmap matches the canvas', async ({
     page,
     app,

@@ -40,6 +40,7 @@ defineLabelScene(
   [],
   'label-canvas',
 );
+defineLabelScene('position', {}, ['label-position'], 'label-position-controls');
 defineLabelScene(
   'editor-dragging',
   {},

@@ -2,7 +2,7 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconAction } from '../../components/IconAction';
 import { BackHeader } from '../../components/layout/headers';
@@ -34,14 +34,21 @@ export function LabelsScreen({ route }: LabelsScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { font, hasFailed, retry } = useLabelFont();
-  const { draft, updateDraft, form } = useLabelDraft(route.params?.prefill);
+  const prefill = route.params?.prefill;
+  const { draft, updateDraft, form } = useLabelDraft(prefill);
+  // Route parameters outlive a session, and would fill the form again for the next account.
+  useEffect(() => {
+    if (prefill) {
+      navigation.setParams({ prefill: undefined } as never);
+    }
+  }, [navigation, prefill]);
   const hasSaveFailed = useAppSelector(state =>
     selectHasWriteFailed(state, 'labels'),
   );
   const print = usePrintLabel();
   usePrinterReconnection();
 
-  const submit = (copies: number): Promise<void> =>
+  const printCopies = (copies: number): Promise<void> =>
     form.handleSubmit(fields =>
       print({ content: { ...draft, fields: normalizeFields(fields) }, copies }),
     )();
@@ -61,7 +68,7 @@ export function LabelsScreen({ route }: LabelsScreenProps): ReactElement {
           }
         />
       }
-      footer={font && <PrintBar onPrint={submit} />}
+      footer={font && <PrintBar onPrint={printCopies} />}
       testID="labels-screen"
     >
       {font && (

@@ -31,20 +31,20 @@ export function PrintersScreen(): ReactElement {
   const [pendingPrinterId, setPendingPrinterId] = useState<string | null>(null);
   const isBusy = isPrinting || pendingPrinterId !== null;
 
-  async function connect({ id, name }: SelectedPrinter): Promise<void> {
+  async function connectPrinter({ id, name }: SelectedPrinter): Promise<void> {
     // Many Android phones fail to connect while they scan.
     scan.stopScan();
     setPendingPrinterId(id);
     const problem = await session.connect(id);
     setPendingPrinterId(null);
     if (problem) {
-      await reportProblem(problem, () => connect({ id, name }));
+      await reportProblem(problem, () => connectPrinter({ id, name }));
     } else {
       dispatch(printerSelected({ id, name }));
     }
   }
 
-  async function disconnect(): Promise<void> {
+  async function disconnectPrinter(): Promise<void> {
     dispatch(printerSelected(null));
     await session.disconnect();
     // A printer advertises only while it is not connected.
@@ -77,8 +77,8 @@ export function PrintersScreen(): ReactElement {
           <SelectedPrinterCard
             printer={printer}
             disabled={isBusy}
-            onConnect={() => connect(printer)}
-            onDisconnect={disconnect}
+            onConnect={() => connectPrinter(printer)}
+            onDisconnect={disconnectPrinter}
           />
         )}
         {!scan.problem && (
@@ -87,7 +87,7 @@ export function PrintersScreen(): ReactElement {
             selectedPrinterId={printer?.id}
             pendingPrinterId={pendingPrinterId}
             disabled={isBusy}
-            onConnect={connect}
+            onConnect={connectPrinter}
           />
         )}
       </ScrollContent>

@@ -19,6 +19,8 @@ export interface PrinterSessionState {
 export type PrintOutcome =
   | JobOutcome
   | { result: 'error'; code: PrinterErrorCode }
+  /** The link dropped after the printer received the whole job, so any number of copies may exist. */
+  | { result: 'disconnectedWhilePrinting' }
   /** Another job was running, and this one was not sent. */
   | { result: 'busy' };
 
@@ -45,7 +47,7 @@ export class PrinterSession {
 
   /** Resolves to the reason for a failure, or to null once connected. */
   connect(printerId: string): Promise<PrinterErrorCode | null> {
-    return this.enqueue(() => this.openLink(printerId)).then(
+    return this.enqueueTask(() => this.openLink(printerId)).then(
       () => null,
       getErrorCode,
     );
@@ -53,7 +55,7 @@ export class PrinterSession {
 
   /** Waits for a running job. */
   disconnect(): Promise<void> {
-    return this.enqueue(() => this.closeLink());
+    return this.enqueueTask(() => this.closeLink());
   }
 
   /** Connects first when needed. */
@@ -69,22 +71,23 @@ export class PrinterSession {
     const context: JobContext = {
       ...recovery,
       signal: this.jobController.signal,
-      onProgress: progress => this.update({ progress }),
+      onProgress: progress => this.updateState({ progress }),
     };
-    this.update({ progress: { phase: 'preparing' } });
+    this.updateState({ progress: { phase: 'preparing' } });
     try {
-      return await this.enqueue(async () =>
-        runJob(await this.openLink(printerId), job, context),
-      );
+      return await this.connectAndRunJob(printerId, job, context);
     } catch (error) {
       // A write can fail on a link that stays open; the next job starts from a new one.
       await this.disconnect();
+      if (this.state.progress?.phase === 'printing') {
+        return { result: 'disconnectedWhilePrinting' };
+      }
       return context.signal.aborted
         ? { result: 'cancelled' }
         : { result: 'error', code: getErrorCode(error) };
     } finally {
       this.jobController = null;
-      this.update({ progress: null });
+      this.updateState({ progress: null });
     }
   }
 
@@ -92,11 +95,30 @@ export class PrinterSession {
   cancelJob(): void {
     if (this.jobController && this.state.progress?.phase !== 'printing') {
       this.jobController.abort();
-      this.update({ progress: { phase: 'cancelling' } });
+      this.updateState({ progress: { phase: 'cancelling' } });
     }
   }
 
-  private enqueue<Result>(task: () => Promise<Result>): Promise<Result> {
+  /** A cancellation does not wait for a connection attempt, which takes 10 s when the printer is off. */
+  private connectAndRunJob(
+    printerId: string,
+    job: PrintJob,
+    context: JobContext,
+  ): Promise<JobOutcome> {
+    return new Promise((resolve, reject) => {
+      const resolveAsCancelled = (): void => resolve({ result: 'cancelled' });
+      context.signal.addEventListener('abort', resolveAsCancelled);
+      this.enqueueTask(async () => {
+        const link = await this.openLink(printerId);
+        context.signal.removeEventListener('abort', resolveAsCancelled);
+        if (!context.signal.aborted) {
+          resolve(await runJob(link, job, context));
+        }
+      }).catch(reject);
+    });
+  }
+
+  private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
     const result = this.queue.then(task, task);
     this.queue = result;
     return result;
@@ -107,33 +129,33 @@ export class PrinterSession {
       return this.link;
     }
     await this.closeLink();
-    this.update({ connectingPrinterId: printerId });
+    this.updateState({ connectingPrinterId: printerId });
     try {
       const problem = await findBluetoothProblem(this.device);
       if (problem) {
         throw new PrinterError(problem, `Bluetooth is unusable: ${problem}`);
       }
       this.link = await openPrinterLink(this.device.printer, printerId, () =>
-        this.forgetLink(),
+        this.clearLink(),
       );
-      this.update({ connectedPrinterId: printerId });
+      this.updateState({ connectedPrinterId: printerId });
       return this.link;
     } finally {
-      this.update({ connectingPrinterId: null });
+      this.updateState({ connectingPrinterId: null });
     }
   }
 
   private async closeLink(): Promise<void> {
     await this.link?.connection.disconnect();
-    this.forgetLink();
+    this.clearLink();
   }
 
-  private forgetLink(): void {
+  private clearLink(): void {
     this.link = null;
-    this.update({ connectedPrinterId: null });
+    this.updateState({ connectedPrinterId: null });
   }
 
-  private update(changes: Partial<PrinterSessionState>): void {
+  private updateState(changes: Partial<PrinterSessionState>): void {
     this.state = { ...this.state, ...changes };
     this.listeners.forEach(listener => listener());
   }

@@ -50,13 +50,13 @@ export async function runJob(
   { language, body, trailer }: PrintJob,
   { signal, interruptedJob, saveInterruptedJob, onProgress }: JobContext,
 ): Promise<JobOutcome> {
-  async function recover(job: InterruptedJob): Promise<void> {
+  async function discardJob(job: InterruptedJob): Promise<void> {
     await sendBytes(link.connection, encodeRecovery(job));
     await saveInterruptedJob(null);
   }
 
   if (interruptedJob) {
-    await recover(interruptedJob);
+    await discardJob(interruptedJob);
   }
   const status = await link.queryStatus(language);
   if (signal.aborted) {
@@ -77,7 +77,10 @@ export async function runJob(
       }),
   });
   if (signal.aborted) {
-    await recover({ language, missingByteCount: body.length - sentByteCount });
+    await discardJob({
+      language,
+      missingByteCount: body.length - sentByteCount,
+    });
     return { result: 'cancelled' };
   }
 

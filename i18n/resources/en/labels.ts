@@ -51,6 +51,11 @@ export const labels = {
     moveLeft: 'Move left',
     moveRight: 'Move right',
   },
+  position: {
+    action: 'Adjust',
+    x: 'From the left',
+    y: 'From the top',
+  },
   settings: {
     title: 'Print settings',
     paper: 'Paper',

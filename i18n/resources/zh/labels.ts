@@ -52,6 +52,11 @@ export const labels: ChineseResource<typeof english> = {
     moveLeft: '左移',
     moveRight: '右移',
   },
+  position: {
+    action: '微调',
+    x: '距左边',
+    y: '距上边',
+  },
   settings: {
     title: '打印设置',
     paper: '纸张',

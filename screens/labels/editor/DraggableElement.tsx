@@ -10,15 +10,17 @@ import {
 } from '../../../domain/labels/draft';
 import {
   clampToPaper,
+  toMillimetres,
   type LabelElement,
-  type Size,
+  type LabelLayout,
 } from '../../../domain/labels/layout';
+import { getTouchPadding } from '../../../domain/labels/touchTarget';
 import { paperColors, useLabelStyles } from '../../../styles/labels';
 import { sizes } from '../../../theme';
 import { ElementDrawing } from './ElementDrawing';
 import { useElementDrag } from './useElementDrag';
 
-/** Widens the touch target until the default rows meet. */
+/** Around the drawing, for glyphs that overhang their element. */
 const PADDING_DOTS = 4;
 
 /** Each screen reader action moves the element by 1 mm. */
@@ -31,7 +33,7 @@ const MOVE_ACTIONS = [
 
 interface DraggableElementProps {
   element: LabelElement;
-  paper: Size;
+  layout: LabelLayout;
   pointsPerDot: number;
   isLocked: boolean;
   isPlaceholder: boolean;
@@ -40,13 +42,9 @@ interface DraggableElementProps {
   onMove(name: LabelElementName, position: Point): void;
 }
 
-function toMillimetres({ x, y }: Point): Point {
-  return { x: x / DOTS_PER_MM, y: y / DOTS_PER_MM };
-}
-
 export function DraggableElement({
   element,
-  paper,
+  layout,
   pointsPerDot,
   isLocked,
   isPlaceholder,
@@ -58,12 +56,27 @@ export function DraggableElement({
   const testID = `label-element-${element.name}`;
   const { gesture, elementStyle, selectionStyle } = useElementDrag({
     box: element,
-    paper,
+    paper: layout,
     pointsPerDot,
     isEnabled: !isLocked,
     onDrop: position => onMove(element.name, toMillimetres(position)),
     testID,
   });
+
+  const touchPadding = Math.max(
+    PADDING_DOTS,
+    getTouchPadding(
+      element,
+      layout.elements.filter(other => other !== element),
+      sizes.touchTarget / pointsPerDot,
+    ),
+  );
+  const targetStyle = {
+    minWidth: sizes.touchTarget,
+    marginLeft: -PADDING_DOTS * pointsPerDot,
+    marginTop: -touchPadding * pointsPerDot,
+    paddingVertical: (touchPadding - PADDING_DOTS) * pointsPerDot,
+  };
 
   function describePosition(position: Point): string {
     const { x, y } = toMillimetres(position);
@@ -78,7 +91,7 @@ export function DraggableElement({
     const step = MOVE_ACTIONS.find(action => action.name === actionName);
     if (step) {
       const target = { x: element.x + step.x, y: element.y + step.y };
-      const position = clampToPaper(target, element, paper);
+      const position = clampToPaper(target, element, layout);
       onMove(element.name, toMillimetres(position));
       AccessibilityInfo.announceForAccessibility(describePosition(position));
     }
@@ -101,26 +114,24 @@ export function DraggableElement({
         onAccessibilityAction={event =>
           runMoveAction(event.nativeEvent.actionName)
         }
-        style={[
-          styles.element,
-          { margin: -PADDING_DOTS * pointsPerDot, minWidth: sizes.touchTarget },
-          elementStyle,
-        ]}
+        style={[styles.element, targetStyle, elementStyle]}
         testID={testID}
       >
-        <Animated.View
-          style={[StyleSheet.absoluteFill, styles.selection, selectionStyle]}
-        />
-        {isOverlapping && (
-          <View style={[StyleSheet.absoluteFill, styles.overlap]} />
-        )}
         <View>
-          <ElementDrawing
-            element={element}
-            pointsPerDot={pointsPerDot}
-            padding={PADDING_DOTS}
-            color={isPlaceholder ? paperColors.placeholder : paperColors.ink}
+          <Animated.View
+            style={[StyleSheet.absoluteFill, styles.selection, selectionStyle]}
           />
+          {isOverlapping && (
+            <View style={[StyleSheet.absoluteFill, styles.overlap]} />
+          )}
+          <View>
+            <ElementDrawing
+              element={element}
+              pointsPerDot={pointsPerDot}
+              padding={PADDING_DOTS}
+              color={isPlaceholder ? paperColors.placeholder : paperColors.ink}
+            />
+          </View>
         </View>
       </Animated.View>
     </GestureDetector>

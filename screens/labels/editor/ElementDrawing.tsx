@@ -18,11 +18,12 @@ interface ElementDrawingProps {
 }
 
 function formatPath(contours: Contour[]): string {
-  const round = (value: number): number => Math.round(value * 100) / 100;
+  const roundCoordinate = (value: number): number =>
+    Math.round(value * 100) / 100;
   return contours
     .map(
       points =>
-        `M${points.map(({ x, y }) => `${round(x)} ${round(y)}`).join('L')}Z`,
+        `M${points.map(({ x, y }) => `${roundCoordinate(x)} ${roundCoordinate(y)}`).join('L')}Z`,
     )
     .join('');
 }

@@ -47,13 +47,13 @@ export function LayoutEditor({
     const placeholders = mapFields(name => t(`labels.placeholders.${name}`));
     return previewLabel(draft, placeholders, font);
   }, [draft, font, t]);
-  const move = useCallback(
+  const updatePosition = useCallback(
     (name: LabelElementName, position: Point) =>
       onUpdate(current => moveElement(current, name, position)),
     [onUpdate],
   );
 
-  function reset(): void {
+  function resetPositions(): void {
     onUpdate(resetLayout);
     showToast({
       message: t('labels.layout.wasReset'),
@@ -71,7 +71,7 @@ export function LayoutEditor({
         preview={preview}
         widthPercent={draft.settings.previewWidth}
         isLocked={draft.locked}
-        onMove={move}
+        onMove={updatePosition}
       />
       <View style={layout.buttonRow}>
         <Button
@@ -89,7 +89,7 @@ export function LayoutEditor({
           {...TOOL_PROPS}
           title={t('labels.layout.reset')}
           icon="refresh-outline"
-          onPress={reset}
+          onPress={resetPositions}
           testID="label-reset"
         />
         <Button

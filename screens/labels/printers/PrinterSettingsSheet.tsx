@@ -36,7 +36,7 @@ export function PrinterSettingsSheet({
   const settings = useAppSelector(
     state => selectPrinterProfile(state, printerId).settings,
   );
-  const update = (changes: Partial<PrinterSettings>): void => {
+  const saveSettings = (changes: Partial<PrinterSettings>): void => {
     dispatch(
       printerProfileChanged({
         printerId,
@@ -66,7 +66,7 @@ export function PrinterSettingsSheet({
           options={PRINTER_LANGUAGES}
           value={settings.language}
           formatValue={language => language.toUpperCase()}
-          onChange={language => update({ language })}
+          onChange={language => saveSettings({ language })}
           testID="printer-language"
         />
         <ChoiceRow
@@ -74,7 +74,7 @@ export function PrinterSettingsSheet({
           options={DARKNESS_LEVELS}
           value={settings.darkness}
           formatValue={level => t(`labels.printerSettings.levels.${level}`)}
-          onChange={darkness => update({ darkness })}
+          onChange={darkness => saveSettings({ darkness })}
           testID="printer-darkness"
         />
         {OFFSET_NAMES.map(name => (
@@ -86,7 +86,7 @@ export function PrinterSettingsSheet({
             step={OFFSET_STEP_MM}
             value={settings[name]}
             formatValue={value => t('labels.millimetres', { value })}
-            onChange={value => update({ [name]: value })}
+            onChange={value => saveSettings({ [name]: value })}
             testID={`printer-${name}`}
           />
         ))}
@@ -94,7 +94,7 @@ export function PrinterSettingsSheet({
           label={t('labels.printerSettings.inverted')}
           hint={t('labels.printerSettings.invertedHint')}
           value={settings.isInverted}
-          onChange={isInverted => update({ isInverted })}
+          onChange={isInverted => saveSettings({ isInverted })}
           testID="printer-inverted"
         />
       </View>

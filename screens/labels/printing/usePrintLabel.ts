@@ -47,6 +47,15 @@ export function usePrintLabel(): (request: PrintRequest) => Promise<void> {
         );
         break;
       }
+      case 'disconnectedWhilePrinting':
+        showToast({
+          tone: 'error',
+          message: t('labels.print.stopped', {
+            cause: t('labels.problems.disconnected.message'),
+          }),
+          action: retry,
+        });
+        break;
       case 'error':
         await reportProblem(outcome.code, retry.onPress);
         break;
