@@ -157,6 +157,8 @@ module.exports = {
     {
       files: ['*.ts', '*.tsx'],
       rules: {
+        // It rejects `const Row = memo(function Row() {})`.
+        '@typescript-eslint/no-shadow': 'off',
         '@typescript-eslint/no-unused-vars': [
           'error',
           { argsIgnorePattern: '^_', ignoreRestSiblings: true },

@@ -100,7 +100,7 @@ interface LedgerEntryRowProps {
   isLastOfMonth: boolean;
 }
 
-export const LedgerEntryRow = memo(function LedgerEntryRowView({
+export const LedgerEntryRow = memo(function LedgerEntryRow({
   entry,
   isFirstOfMonth,
   isLastOfMonth,

@@ -10,7 +10,7 @@ import { layout } from '../../styles/layout';
 import { useOrderStyles } from '../../styles/orders';
 import { OrderStatusChip } from './statusChips';
 
-export const OrderCard = memo(function OrderCardView({
+export const OrderCard = memo(function OrderCard({
   order,
 }: {
   order: OrderListItem;

@@ -10,7 +10,7 @@ import type { ProductionOrderRead } from '../../services/api/generated';
 import { layout } from '../../styles/layout';
 import { ProductionStatusChip } from './statusChips';
 
-export const ProductionCard = memo(function ProductionCardView({
+export const ProductionCard = memo(function ProductionCard({
   production,
 }: {
   production: ProductionOrderRead;

@@ -1,8 +1,5 @@
 export type PermissionName =
-  | 'camera'
-  | 'bluetooth'
-  | 'photoLibrary'
-  | 'notifications';
+  'camera' | 'bluetooth' | 'photoLibrary' | 'notifications';
 
 /** `denied` can be requested again; `blocked` can only be changed in the system settings. */
 export type PermissionStatus = 'granted' | 'denied' | 'blocked' | 'unavailable';
