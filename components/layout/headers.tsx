@@ -82,7 +82,7 @@ export function BackHeader({ title, actions }: BackHeaderProps): ReactElement {
         role="heading"
         numberOfLines={2}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={layout.fill}
+        style={styles.backTitle}
       >
         {title}
       </AppText>
@@ -100,6 +100,7 @@ const useStyles = makeStyles({
     paddingBottom: spacing.md,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  backTitle: { flex: 1, marginRight: spacing.md },
   backHeader: {
     flexDirection: 'row',
     alignItems: 'center',

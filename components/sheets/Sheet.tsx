@@ -99,7 +99,10 @@ function OpenSheet({
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          style={[layout.fill, { minHeight: insets.top + spacing.xl * 2 }]}
+          style={[
+            styles.dismissArea,
+            { minHeight: insets.top + spacing.xl * 2 },
+          ]}
         />
         <Animated.View
           onAccessibilityEscape={onClose}
@@ -145,6 +148,7 @@ function OpenSheet({
 
 const useStyles = makeStyles(({ colors }) => ({
   backdrop: { backgroundColor: colors.scrim },
+  dismissArea: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 },
   sheet: {
     flexShrink: 1,
     gap: spacing.xs,

@@ -3,7 +3,8 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { i18n, type Language } from '../../i18n';
 import { SCREENSHOT_DIRECTORY } from './contactSheets';
-import { test, type Fixtures } from './fixtures';
+import { expect, test, type Fixtures } from './fixtures';
+import { findLayoutFaults } from './layoutChecks';
 
 const PHONE = { width: 390, height: 844 };
 const NARROW_PHONE = { width: 320, height: 640 };
@@ -100,6 +101,7 @@ export function defineScene(
               `${name}.png`,
             ),
           });
+          expect.soft(await findLayoutFaults(page), variant.name).toEqual([]);
         }
       });
     });
