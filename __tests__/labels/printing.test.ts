@@ -244,6 +244,21 @@ test('progress rises to 100 percent', async () => {
   expect(reported.at(-1)).toBe(100);
 });
 
+test('a job keeps the link that connect opened', async () => {
+  const { printer, session, print } = setUpPrinter();
+  await runTimersUntilSettled(session.connect(printer.options.id));
+  await print();
+  expect(printer.isConnected).toBe(true);
+});
+
+test('a job that starts after a disconnect frees the printer again', async () => {
+  const { printer, session, print } = setUpPrinter();
+  await runTimersUntilSettled(session.connect(printer.options.id));
+  await runTimersUntilSettled(session.disconnect());
+  await print();
+  expect(printer.isConnected).toBe(false);
+});
+
 test('a disconnect waits for the running job', async () => {
   const { printer, session, startPrint } = setUpPrinter();
   const outcome = startPrint();

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -42,6 +42,7 @@ export function useAddressForm({
 }: AddressFormOptions): AddressFormState {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const dispatch = useAppDispatch();
   const userId = useUserId();
   const confirm = useConfirm();
@@ -67,10 +68,10 @@ export function useAddressForm({
   const [isFinished, setIsFinished] = useState(false);
   useDiscardGuard(form.formState.isDirty && !isFinished);
   useEffect(() => {
-    if (isFinished) {
+    if (isFinished && isFocused) {
       navigation.goBack();
     }
-  }, [isFinished, navigation]);
+  }, [isFinished, isFocused, navigation]);
 
   /** Resending the same values reuses the key, so a lost response does not duplicate the address. */
   const getIdempotencyKey = (values: AddressValues): string => {

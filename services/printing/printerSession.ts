@@ -33,6 +33,8 @@ export class PrinterSession {
   };
   private readonly listeners = new Set<() => void>();
   private link: PrinterLink | null = null;
+  /** True from `connect` to `disconnect`. Otherwise a job closes its link, since a printer accepts one phone. */
+  private shouldKeepLink = false;
   private jobController: AbortController | null = null;
   private queue: Promise<unknown> = Promise.resolve();
 
@@ -47,6 +49,7 @@ export class PrinterSession {
 
   /** Resolves to the reason for a failure, or to null once connected. */
   connect(printerId: string): Promise<PrinterErrorCode | null> {
+    this.shouldKeepLink = true;
     return this.enqueueTask(() => this.openLink(printerId)).then(
       () => null,
       getErrorCode,
@@ -55,6 +58,7 @@ export class PrinterSession {
 
   /** Waits for a running job. */
   disconnect(): Promise<void> {
+    this.shouldKeepLink = false;
     return this.enqueueTask(() => this.closeLink());
   }
 
@@ -78,7 +82,7 @@ export class PrinterSession {
       return await this.connectAndRunJob(printerId, job, context);
     } catch (error) {
       // A write can fail on a link that stays open; the next job starts from a new one.
-      await this.disconnect();
+      await this.enqueueTask(() => this.closeLink());
       if (this.state.progress?.phase === 'printing') {
         return { result: 'disconnectedWhilePrinting' };
       }
@@ -86,6 +90,9 @@ export class PrinterSession {
         ? { result: 'cancelled' }
         : { result: 'error', code: getErrorCode(error) };
     } finally {
+      if (!this.shouldKeepLink) {
+        this.disconnect();
+      }
       this.jobController = null;
       this.updateState({ progress: null });
     }

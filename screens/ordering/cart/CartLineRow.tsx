@@ -32,7 +32,7 @@ interface CartLineRowProps {
   showsMonths: boolean;
 }
 
-export const CartLineRow = memo(function CartLineRow({
+export const CartLineRow = memo(function CartLineRowView({
   line,
   index,
   isLocked,

@@ -4,7 +4,7 @@ import { PurchaseCard } from '../../../components/purchaseCards';
 import type { RequestRead } from '../../../services/api/generated';
 import { RequestStatusChip } from './RequestStatusChip';
 
-export const RequestCard = memo(function RequestCard({
+export const RequestCard = memo(function RequestCardView({
   request,
 }: {
   request: RequestRead;

@@ -28,7 +28,7 @@ interface ShopRowProps {
 }
 
 /** The row holds its own quantity and selects its own cart line, so a change renders no other row. */
-export const ShopRow = memo(function ShopRow({
+export const ShopRow = memo(function ShopRowView({
   item,
   width,
 }: ShopRowProps): ReactElement {
