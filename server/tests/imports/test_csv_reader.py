@@ -114,3 +114,11 @@ def test_column_that_cannot_be_a_misspelling_is_ignored(header):
 def test_row_limit_is_named():
     with pytest.raises(InvalidFileError, match="over 1 rows"):
         read_values("name,unit_price\na,1\nb,2", max_row_count=1)
+
+
+def test_row_that_ends_before_a_required_column_is_refused():
+    assert get_locations(read_issues("name,unit_price\na,1\nb")) == [(3, "unit_price")]
+
+
+def test_row_that_ends_before_an_optional_column_is_read():
+    assert read_values("name,unit_price,unit\na,1") == [("a", 100)]

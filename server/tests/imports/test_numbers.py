@@ -45,7 +45,7 @@ def test_formatted_integer_parses_back(value, template):
     assert parse_integer(template.format(value)) == value
 
 
-@pytest.mark.parametrize("text", ["1.5", "1.000", "-1", "ten"])
+@pytest.mark.parametrize("text", ["1.5", "1.000", "1,00", "50,0", "-1", "ten"])
 def test_fraction_is_not_an_integer(text):
     with pytest.raises(ValueError, match="whole number"):
         parse_integer(text)

@@ -25,8 +25,10 @@ def parse_fen(text: str) -> int:
 
 def parse_integer(text: str) -> int:
     """Parse a non-negative whole number, such as `5,000` or `5000.0`."""
-    hundredths = _parse_hundredths(unicodedata.normalize("NFKC", text))
-    if hundredths is None or hundredths % 100:
+    number = unicodedata.normalize("NFKC", text)
+    hundredths = _parse_hundredths(number)
+    # In a quantity, `1,00` is as likely a mistyped `1,000` as a decimal comma.
+    if hundredths is None or hundredths % 100 or re.search(r",\d\d?$", number):
         raise ValueError("expected a whole number, such as 5000")
     return hundredths // 100
 

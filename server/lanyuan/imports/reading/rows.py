@@ -63,15 +63,19 @@ class RowSource:
     def __iter__(self) -> Iterator[Row]:
         width = len(self.table.header.cells)
         for row_number, cells in self.table.rows:
-            cells += [""] * (width - len(cells))
+            cell_count = len(cells)
+            cells += [""] * (width - cell_count)
             if not self._has_data(cells):
                 continue
             self.row_count += 1
             if self.row_count > self.max_row_count:
                 raise InvalidFileError(f"the file has over {self.max_row_count:,} rows; split it")
-            if len(cells) > width and any(map(_clean_cell, cells[width:])):
+            if cell_count > width and any(map(_clean_cell, cells[width:])):
                 message = "the row has more cells than the header; quote any value with a separator"
                 self.add_issue(row_number, None, message)
+            elif cell_count < width and (field := self._find_cut_off_field(cell_count)):
+                message = "the row ends before this column; write its separator even if it is empty"
+                self.add_issue(row_number, field, message)
             elif row := self._parse_row(row_number, cells):
                 yield row
 
@@ -110,6 +114,12 @@ class RowSource:
             if _clean_cell(cells[index]) not in ("", header.cells[index]):
                 return True
         return False
+
+    def _find_cut_off_field(self, cell_count: int) -> str | None:
+        """Excel may omit trailing empty cells, which is harmless only in optional columns."""
+        columns = self.table.header.columns_by_index.items()
+        cut_off = (column for index, column in columns if index >= cell_count)
+        return next((column.field for column in cut_off if column.is_required), None)
 
     def _parse_row(self, row_number: int, cells: list[str]) -> Row | None:
         values = {}
