@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { i18n } from '../../i18n';
 import { RecoverAccountScreen } from '../../screens/recovery/RecoverAccountScreen';
 import { createTestPhone } from '../support/phone';
 import { renderWithProviders } from '../support/render';
@@ -34,6 +35,14 @@ test('the daily limit names the time at which it ends', async () => {
 test('a failed request can be repeated at once', async () => {
   await requestCode(createErrorResponse(503, 'serviceUnavailable'));
   expect(screen.getByTestId('recovery-send-code')).toBeEnabled();
+});
+
+test('a 503 with Retry-After does not claim that a code was sent', async () => {
+  const status = await requestCode({
+    ...createErrorResponse(503, 'serviceUnavailable'),
+    headers: { 'retry-after': '1' },
+  });
+  expect(status).toHaveTextContent(i18n.t('errors.codes.serviceUnavailable'));
 });
 
 test('correcting the phone ends the countdown', async () => {

@@ -7,6 +7,7 @@ import OtpTextInput from 'react-native-otp-textinput';
 import { FieldFrame } from '../../components/forms/FieldFrame';
 import { extractSmsCode, SMS_CODE_LENGTH } from '../../domain/credentials';
 import { useColors } from '../../hooks/useColors';
+import { useInputAppearance } from '../../hooks/useInputAppearance';
 import type { PhoneProof } from '../../services/api/generated';
 import { useFieldStyles } from '../../styles/fields';
 import { layout } from '../../styles/layout';
@@ -23,6 +24,7 @@ export function SmsCodeField({
 }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const inputAppearance = useInputAppearance();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -49,6 +51,7 @@ export function SmsCodeField({
         >
           {/* One cell holds the whole code: with six, a paste or an autofill keeps one digit. */}
           <OtpTextInput
+            {...inputAppearance}
             ref={otpInput => field.ref(otpInput?.inputs[0])}
             inputCount={1}
             inputCellLength={SMS_CODE_LENGTH}
@@ -65,7 +68,6 @@ export function SmsCodeField({
             aria-label={label}
             accessibilityHint={error}
             placeholder={'·'.repeat(SMS_CODE_LENGTH)}
-            placeholderTextColor={colors.muted}
             tintColor={colors.primary}
             maxFontSizeMultiplier={1.4}
             containerStyle={layout.fill}

@@ -36,8 +36,8 @@ export function useCodeRequest(phoneText: string): CodeRequest {
   const resendSeconds = useCountdown(outcome?.resendAtMs);
 
   const describeFailure = (error: unknown): Outcome => {
-    const { retryAfterSeconds } = toApiError(error);
-    if (retryAfterSeconds === undefined) {
+    const { code, retryAfterSeconds } = toApiError(error);
+    if (code !== 'rateLimited' || retryAfterSeconds === undefined) {
       return { phone, isSent: false, message: getErrorText(error) };
     }
     const waitMs = retryAfterSeconds * 1000;
