@@ -15,9 +15,9 @@ import {
   selectIsOffline,
 } from './network';
 import {
+  accountErased,
   refreshUser,
   revokeSignedOutTokens,
-  selectToken,
   selectUserId,
   sessionExpired,
 } from './session';
@@ -38,12 +38,14 @@ function addSessionListeners({ startListening }: Listeners): void {
   startListening({
     predicate: isRejectedWithValue(),
     effect: (action, { dispatch, getState }) => {
-      const token = selectToken(getState());
-      if (token === null || getCallMeta(action)?.token !== token) {
+      const session = getState().session.current;
+      if (session === null || getCallMeta(action)?.token !== session.token) {
         return;
       }
       const { status, code } = toApiError(action.payload);
-      if (status === 401 && code !== 'invalidCredentials') {
+      if (code === 'accountDeleted') {
+        dispatch(accountErased({ userId: session.user.id }));
+      } else if (status === 401 && code !== 'invalidCredentials') {
         dispatch(sessionExpired());
       } else if (
         status === 403 &&

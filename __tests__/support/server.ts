@@ -24,6 +24,11 @@ export function createErrorResponse(
   return { status, body: { code, message: code, ...members } };
 }
 
+/** Thrown by a handler, it loses the response to a request that the server received. */
+export function createNetworkError() {
+  return new AxiosError('Network Error', 'ERR_NETWORK');
+}
+
 /** Answers the app's calls in place of the network. A route is written `GET /orders/1`. */
 export function createStubServer() {
   const handlers = new Map<string, Handler>();

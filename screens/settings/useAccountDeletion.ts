@@ -1,11 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { addListener } from '@reduxjs/toolkit';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import { useConfirm } from '../../components/sheets/ConfirmProvider';
 import { showToast } from '../../components/toast';
-import { useDevice } from '../../hooks/useDevice';
+import { useUserId } from '../../hooks/useUserId';
 import { useDeleteAccountMutation } from '../../services/api/endpoints/recovery';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { accountErased, selectToken, selectUserId } from '../../store/session';
+import { useAppDispatch } from '../../store/hooks';
+import { accountErased, selectUserId } from '../../store/session';
+import type { RootState } from '../../store/types';
 
 /**
  * Returns a function that asks for confirmation, then deletes the account on the
@@ -14,12 +18,26 @@ import { accountErased, selectToken, selectUserId } from '../../store/session';
 export function useAccountDeletion(): (password: string) => Promise<void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const store = useStore<RootState>();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const { push } = useDevice();
-  const userId = useAppSelector(selectUserId);
-  const token = useAppSelector(selectToken);
+  const userId = useUserId();
   const [deleteAccount] = useDeleteAccountMutation();
+
+  // Another call's 401 can report the deletion before its own response, or in place of a lost one.
+  useEffect(
+    () =>
+      dispatch(
+        addListener({
+          actionCreator: accountErased,
+          effect: () => {
+            navigation.dispatch(StackActions.popToTop());
+            showToast({ message: t('settings.deletion.done') });
+          },
+        }),
+      ),
+    [dispatch, navigation, t],
+  );
 
   return async password => {
     const isConfirmed = await confirm({
@@ -28,19 +46,16 @@ export function useAccountDeletion(): (password: string) => Promise<void> {
       confirmLabel: t('settings.deletion.confirm'),
       destructive: true,
     });
-    if (!isConfirmed || userId === null || token === null) {
+    if (!isConfirmed) {
       return;
     }
-    // The socket could report the ended session first, which would abort this call.
-    push.unregister();
-    try {
-      await deleteAccount({ deletionCreate: { password } }).unwrap();
-    } catch (error) {
-      push.register(token);
+    const { error } = await deleteAccount({ deletionCreate: { password } });
+    if (selectUserId(store.getState()) !== userId) {
+      return;
+    }
+    if (error) {
       throw error;
     }
-    navigation.dispatch(StackActions.popToTop());
     dispatch(accountErased({ userId }));
-    showToast({ message: t('settings.deletion.done') });
   };
 }

@@ -38,6 +38,12 @@ class Grower:
     session_expires_at: datetime
 
 
+@dataclass(frozen=True, slots=True)
+class _TokenClaims:
+    session_id: UUID
+    owner_id: int
+
+
 _IS_VALID_SESSION = (AuthSession.id == bindparam("session_id")) & (
     AuthSession.expires_at > bindparam("now")
 )
@@ -58,6 +64,9 @@ _READ_GROWER = (
     .join_from(AuthSession, User)
     .where(_IS_VALID_SESSION, User.deleted_at.is_(None))
 )
+_READ_DELETED_USER = select(User.id).where(
+    User.id == bindparam("user_id"), User.deleted_at.is_not(None)
+)
 _READ_STAFF = (
     select(StaffAccount.account.label("name"), StaffAccount.id.label("staff_id"))
     .join_from(AuthSession, StaffAccount)
@@ -72,7 +81,7 @@ def _build_token_error() -> UnauthorizedError:
 
 
 @lru_cache(maxsize=4096)
-def _verify_token(token: str, realm: Realm, secret_key: str) -> UUID:
+def _verify_token(token: str, realm: Realm, secret_key: str) -> _TokenClaims:
     key = jwt.Key.load(secret_key, TOKEN_ALGORITHM)
     try:
         # Expiry is checked against the session row, with the injected clock.
@@ -81,11 +90,15 @@ def _verify_token(token: str, realm: Realm, secret_key: str) -> UUID:
         )
     except (jwt.InvalidTokenError, UnicodeError) as error:
         raise _build_token_error() from error
-    return UUID(claims["jti"])
+    return _TokenClaims(session_id=UUID(claims["jti"]), owner_id=int(claims["sub"]))
+
+
+def _get_claims(context: AppContext, token: str, realm: Realm) -> _TokenClaims:
+    return _verify_token(token, realm, context.settings.secret_key.get_secret_value())
 
 
 def get_session_id(context: AppContext, *, token: str, realm: Realm) -> UUID:
-    return _verify_token(token, realm, context.settings.secret_key.get_secret_value())
+    return _get_claims(context, token, realm).session_id
 
 
 def start_session(
@@ -99,7 +112,12 @@ def start_session(
     else:
         realm, auth_session.staff_id = Realm.STAFF, owner.id
     session.add(auth_session)
-    claims = {"jti": auth_session.id.hex, "aud": realm.value, "exp": expires_at}
+    claims = {
+        "jti": auth_session.id.hex,
+        "sub": str(owner.id),
+        "aud": realm.value,
+        "exp": expires_at,
+    }
     key = jwt.Key.load(context.settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
     return jwt.encode(claims, key, TOKEN_ALGORITHM), expires_at
 
@@ -112,12 +130,16 @@ def check_app_access(app_access: bool) -> None:
 async def _read_owner(
     context: AppContext, token: str, realm: Realm, statement: AnySelect
 ) -> dict[str, Any]:
-    session_id = get_session_id(context, token=token, realm=realm)
-    parameters = {"session_id": session_id, "now": context.clock.now()}
-    rows = await fetch_rows(context.database, statement, parameters)
-    if not rows:
-        raise _build_token_error()
-    return rows[0]
+    claims = _get_claims(context, token, realm)
+    parameters = {"session_id": claims.session_id, "now": context.clock.now()}
+    if rows := await fetch_rows(context.database, statement, parameters):
+        return rows[0]
+    # This code tells each phone of a deleted account to erase what it holds for it.
+    if realm is Realm.GROWER and await fetch_rows(
+        context.database, _READ_DELETED_USER, {"user_id": claims.owner_id}
+    ):
+        raise UnauthorizedError(ErrorCode.ACCOUNT_DELETED, "The token's account was deleted.")
+    raise _build_token_error()
 
 
 async def authenticate_grower(context: AppContext, *, token: str) -> Grower:

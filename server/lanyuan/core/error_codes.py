@@ -40,6 +40,7 @@ class ErrorCode(StrEnum):
     # Recovery and account deletion
     INVALID_RESET_CODE = "invalidResetCode"
     DELETION_BLOCKED = "deletionBlocked"
+    ACCOUNT_DELETED = "accountDeleted"
 
     # Imports
     IMPORT_REJECTED = "importRejected"

@@ -114,6 +114,22 @@ async def test_deleted_account_can_neither_use_a_token_nor_sign_in(client, growe
     assert (await client.post("/auth/login", json=credentials)).status_code == 401
 
 
+async def test_every_token_of_a_deleted_account_gets_account_deleted(
+    connect, factory, grower, grower_client
+):
+    other_phone_client = connect(await factory.sign_in(grower))
+
+    await delete_account(grower_client)
+
+    assert (await other_phone_client.get("/me")).json()["code"] == "accountDeleted"
+
+
+async def test_revoked_token_of_an_existing_account_gets_unauthenticated(grower_client):
+    await grower_client.post("/auth/logout")
+
+    assert (await grower_client.get("/me")).json()["code"] == "unauthenticated"
+
+
 async def test_deletion_leaves_other_accounts_alone(connect, factory, grower_client):
     other_grower = await factory.create_grower()
     request = await factory.create_request(other_grower, note="Kept")
