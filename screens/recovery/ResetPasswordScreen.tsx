@@ -17,6 +17,7 @@ import { useResetPasswordMutation } from '../../services/api/endpoints/recovery'
 import type { PasswordReset } from '../../services/api/generated';
 import { LostPhoneHelp } from './LostPhoneHelp';
 import { PhoneProofFields } from './PhoneProofFields';
+import { usePasswordErrorHandler } from './usePasswordErrorHandler';
 import { useProofErrorHandler } from './useProofErrorHandler';
 
 export function ResetPasswordScreen({
@@ -33,7 +34,7 @@ export function ResetPasswordScreen({
       newPassword: '',
     },
   });
-  const handleError = useProofErrorHandler(form);
+  const handleError = usePasswordErrorHandler(useProofErrorHandler(form));
 
   const submitForm = form.handleSubmit(async passwordReset => {
     const { data, error } = await resetPassword({ passwordReset });
@@ -41,9 +42,12 @@ export function ResetPasswordScreen({
       return handleError(error);
     }
     showToast({ message: t('recovery.reset.done') });
-    navigation.dispatch(
-      StackActions.popTo('SignIn', { account: data.account }),
-    );
+    // After Back, `popTo` would replace whichever screen is on top.
+    if (navigation.isFocused()) {
+      navigation.dispatch(
+        StackActions.popTo('SignIn', { account: data.account }),
+      );
+    }
   });
 
   return (

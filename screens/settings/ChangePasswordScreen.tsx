@@ -13,6 +13,7 @@ import { showToast } from '../../components/toast';
 import { useSubmitErrorHandler } from '../../hooks/useSubmitErrorHandler';
 import { useChangePasswordMutation } from '../../services/api/endpoints/recovery';
 import type { PasswordChange } from '../../services/api/generated';
+import { usePasswordErrorHandler } from '../recovery/usePasswordErrorHandler';
 
 export function ChangePasswordScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,15 +23,17 @@ export function ChangePasswordScreen(): ReactElement {
     mode: 'onTouched',
     defaultValues: { currentPassword: '', newPassword: '' },
   });
-  const handleSubmitError = useSubmitErrorHandler(form);
+  const handleError = usePasswordErrorHandler(useSubmitErrorHandler(form));
 
   const submitForm = form.handleSubmit(async passwordChange => {
     const { error } = await changePassword({ passwordChange });
     if (error) {
-      return handleSubmitError(error);
+      return handleError(error);
     }
     showToast({ message: t('settings.password.done') });
-    navigation.goBack();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
   });
 
   return (

@@ -19,6 +19,8 @@ export const recovery = {
     hint: 'At least {{min}} characters.',
     tooShort: 'Use at least {{min}} characters.',
     tooLong: 'Use at most {{max}} characters.',
+    unconfirmed:
+      'No reply arrived. If trying again is refused, the new password is already in effect.',
   },
   reset: {
     introTitle: 'Forgot your password?',

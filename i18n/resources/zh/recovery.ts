@@ -19,6 +19,7 @@ export const recovery: ChineseResource<typeof english> = {
     hint: '至少 {{min}} 个字符。',
     tooShort: '密码至少需要 {{min}} 个字符。',
     tooLong: '密码不能超过 {{max}} 个字符。',
+    unconfirmed: '没有收到结果，请重试。如重试时提示有误，说明新密码已经生效。',
   },
   reset: {
     introTitle: '忘记密码？',
