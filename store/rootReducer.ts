@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { baseApi } from '../services/api/baseApi';
 import applicationReducer from './application';
 import cartReducer from './cart';
+import { codeChecksSlice } from './codeChecks';
 import labelsReducer from './labels';
 import { networkSlice } from './network';
 import type { Persistence } from './persistence';
@@ -13,6 +14,7 @@ import { storageStatusSlice } from './storageStatus';
 export function createRootReducer({ persistSlice }: Persistence) {
   return combineReducers({
     api: baseApi.reducer,
+    codeChecks: codeChecksSlice.reducer,
     network: networkSlice.reducer,
     storageStatus: storageStatusSlice.reducer,
     session: persistSlice('session', sessionSlice.reducer),

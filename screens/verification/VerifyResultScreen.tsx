@@ -22,6 +22,8 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useVerifyCodeMutation } from '../../services/api/endpoints/verification';
 import { toApiError } from '../../services/api/errors';
 import type { VerificationResult } from '../../services/api/generated';
+import { resultShown, type CodeCheck } from '../../store/codeChecks';
+import { useAppDispatch } from '../../store/hooks';
 import { layout } from '../../styles/layout';
 import type { Tone } from '../../theme';
 import { Traceability } from './Traceability';
@@ -39,12 +41,16 @@ const APPEARANCES: Record<Outcome, { icon: IconName; tone: Tone }> = {
 
 export function VerifyResultScreen({
   route,
-}: StaticScreenProps<{ code: string; idempotencyKey: string }>): ReactElement {
+}: StaticScreenProps<CodeCheck>): ReactElement {
+  return <CheckResult key={route.params.idempotencyKey} {...route.params} />;
+}
+
+function CheckResult({ code, idempotencyKey }: CodeCheck): ReactElement {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { code, idempotencyKey } = route.params;
+  const dispatch = useAppDispatch();
   const [verifyCode, { data, error, isUninitialized, isLoading }] =
-    useVerifyCodeMutation({ fixedCacheKey: idempotencyKey });
+    useVerifyCodeMutation();
   const sendQuery = useCallback(() => {
     verifyCode({ code, 'Idempotency-Key': idempotencyKey });
   }, [code, idempotencyKey, verifyCode]);
@@ -54,6 +60,12 @@ export function VerifyResultScreen({
       sendQuery();
     }
   }, [isUninitialized, sendQuery]);
+
+  useEffect(() => {
+    if (data) {
+      dispatch(resultShown({ code }));
+    }
+  }, [code, data, dispatch]);
 
   const header = <BackHeader title={t('verification.result.title')} />;
   if (isUninitialized || isLoading) {

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useDevice } from '../../hooks/useDevice';
-import { useVerifyCodeMutation } from '../../services/api/endpoints/verification';
-
-export type CodeCheck = { code: string; idempotencyKey: string };
+import { startCodeCheck } from '../../store/codeChecks';
+import { useAppDispatch } from '../../store/hooks';
 
 /** Starts checks by opening the Result screen, which makes the call. */
 export function useCodeCheck(): {
@@ -11,24 +9,18 @@ export function useCodeCheck(): {
   checkCode(code: string): void;
 } {
   const navigation = useNavigation();
-  const { createUuid } = useDevice();
-  const [lastCheck, setLastCheck] = useState<CodeCheck>();
-  const [, lastCall] = useVerifyCodeMutation({
-    fixedCacheKey: lastCheck?.idempotencyKey,
-  });
+  const dispatch = useAppDispatch();
+  const [lastCode, setLastCode] = useState<string>();
 
   const checkCode = (code: string): void => {
-    // A call without an answer may have been counted, so the same code keeps its key.
-    const isUnanswered = lastCheck?.code === code && !lastCall.isSuccess;
-    const check = isUnanswered
-      ? lastCheck
-      : { code, idempotencyKey: createUuid() };
-    lastCall.reset();
-    setLastCheck(check);
+    setLastCode(code);
     navigation.navigate('Tabs', {
       screen: 'VerifyTab',
-      params: { screen: 'VerifyResult', params: check },
+      params: {
+        screen: 'VerifyResult',
+        params: dispatch(startCodeCheck(code)),
+      },
     });
   };
-  return { lastCode: lastCheck?.code, checkCode };
+  return { lastCode, checkCode };
 }
