@@ -80,6 +80,8 @@ export function createNotificationPresenter(): NotificationPresenter {
       });
     },
 
+    dismissAllNotifications: () => notifee.cancelAllNotifications(),
+
     onNotificationPress(listener) {
       listeners.add(listener);
       reportLaunchingPress().catch(console.warn);

@@ -55,6 +55,13 @@ test("a tap on another account's notification does nothing", async () => {
   );
 });
 
+test('signing out dismisses the notifications', async () => {
+  const app = await renderSignedIn();
+  await showNotification(app);
+  await act(() => app.store.dispatch(signOut()));
+  expect(app.notifications.getState().shown).toEqual([]);
+});
+
 test('an ended session counts as expired', async () => {
   const { push, server, store } = await renderSignedIn();
   server.setRoute('GET /me', createErrorResponse(401, 'unauthenticated'));

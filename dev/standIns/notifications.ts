@@ -28,6 +28,9 @@ export function createNotificationsStandIn() {
         shown: [notification, ...excludeNotification(notification.id)],
       });
     },
+    async dismissAllNotifications() {
+      state.updateState({ shown: [] });
+    },
     onNotificationPress(listener) {
       pressListeners.add(listener);
       return () => pressListeners.delete(listener);

@@ -80,6 +80,25 @@ test('without the notification permission a toast opens the record', async ({
   await expect(page.getByTestId('ledger-screen')).toContainText('1,234.50');
 });
 
+test('Back from a ledger notification returns to the inbox', async ({
+  app,
+  page,
+  staff,
+  createGrower,
+}) => {
+  const grower = await createGrower();
+  await staff.post(`/admin/growers/${grower.id}/prepayments`, {
+    amountFen: 123_450,
+  });
+  await app.launch({ as: grower });
+  await openFromMe(app, page, 'me-notifications');
+  await page.getByTestId('notifications-list').getByText('¥1,234.50').click();
+
+  await page.getByTestId('ledger-screen').getByTestId('back').click();
+
+  await expect(page.getByTestId('notifications-screen')).toBeVisible();
+});
+
 test('changes made while offline are in the inbox on reconnection', async ({
   app,
   page,

@@ -9,7 +9,7 @@ import { usePresentNotification } from './usePresentNotification';
 
 /** Keeps the push service registered while a grower is signed in, and acts on its messages. */
 export function LiveUpdates(): null {
-  const { push } = useDevice();
+  const { notifications, push } = useDevice();
   const dispatch = useAppDispatch();
   const token = useAppSelector(selectToken);
   const isOffline = useIsOffline();
@@ -42,6 +42,13 @@ export function LiveUpdates(): null {
       push.unregister();
     };
   }, [isOffline, push, token]);
+
+  // Notifications show record numbers and amounts, which the phone's next user must not see.
+  useEffect(() => {
+    if (token === null) {
+      notifications.dismissAllNotifications();
+    }
+  }, [notifications, token]);
 
   return null;
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -12,6 +11,7 @@ import { useHasPermission } from '../../hooks/useHasPermission';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { useUnreadCount } from '../../hooks/useUnreadCount';
 import { useNotificationPagesInfiniteQuery } from '../../services/api/endpoints/notifications';
+import { useOpenShop } from '../ordering/useOpenShop';
 import { NotificationCard } from './NotificationCard';
 import { UnreadSummary } from './UnreadSummary';
 import { useOpenNotification } from './useOpenNotification';
@@ -75,14 +75,8 @@ export function NotificationsScreen(): ReactElement {
 
 function EmptyInbox(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const canShop = useHasPermission('shop');
-  const openShop = (): void =>
-    navigation.navigate(
-      'Tabs',
-      { screen: 'OrderTab', params: { screen: 'Shop', pop: true } },
-      { pop: true },
-    );
+  const openShop = useOpenShop();
   return (
     <StateMessage
       icon="notifications-outline"

@@ -29,14 +29,7 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
             productionOrderId: recordId,
           });
         case 'ledger':
-          return navigation.navigate(
-            'Tabs',
-            {
-              screen: 'MeTab',
-              params: { screen: 'Ledger', initial: false, pop: true },
-            },
-            { pop: true },
-          );
+          return navigation.navigate('Ledger');
       }
     },
     [markRead, navigation],

@@ -9,6 +9,7 @@ export interface LocalNotification {
 
 export interface NotificationPresenter {
   showNotification(notification: LocalNotification): Promise<void>;
+  dismissAllNotifications(): Promise<void>;
   /** Reports taps, including the one that launched the app. Returns the unsubscribe function. */
   onNotificationPress(
     listener: (data: Record<string, string>) => void,
