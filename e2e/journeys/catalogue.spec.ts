@@ -135,6 +135,21 @@ test('an article that was read opens offline after a restart', async ({
   await openArticle(page);
 });
 
+for (const [name, path, openPage] of [
+  ['variety', '/varieties/', openInkDrop],
+  ['article', '/articles/', openArticle],
+] as const) {
+  test(`a deleted ${name} replaces its saved copy`, async ({ app, page }) => {
+    await app.launch();
+    await openPage(page);
+
+    await app.failCalls(path, 404, 'notFound');
+    await app.switchAwayAndBack();
+
+    await expect(page.getByTestId('error-state')).toContainText('Not found');
+  });
+}
+
 test('a failed catalogue loads on Retry', async ({ app, page }) => {
   await app.failCalls('/series');
   await app.launch();

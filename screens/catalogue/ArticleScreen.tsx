@@ -7,6 +7,7 @@ import {
   QueryFallback,
   StaleDataNotice,
 } from '../../components/states/QueryFallback';
+import { isNotFound } from '../../components/states/queryState';
 import { showToast } from '../../components/toast';
 import { useColors } from '../../hooks/useColors';
 import { useDevice } from '../../hooks/useDevice';
@@ -21,15 +22,16 @@ export function ArticleScreen({
 }: StaticScreenProps<{ articleId: string }>): ReactElement {
   const { t } = useTranslation();
   const query = useGetArticleQuery({ articleId: route.params.articleId });
+  const article = isNotFound(query) ? undefined : query.currentData;
   return (
     <Screen
       header={<BackHeader title={t('catalogue.articles.articleTitle')} />}
-      toolbar={<StaleDataNotice query={query} />}
+      toolbar={article && <StaleDataNotice query={query} />}
       savedAt={query.fulfilledTimeStamp}
       testID="article-screen"
     >
-      {query.currentData ? (
-        <ArticleBody article={query.currentData} />
+      {article ? (
+        <ArticleBody article={article} />
       ) : (
         <QueryFallback query={query} skeleton={<PageSkeleton />} />
       )}

@@ -18,6 +18,7 @@ import {
   QueryFallback,
   StaleDataNotice,
 } from '../../components/states/QueryFallback';
+import { isNotFound } from '../../components/states/queryState';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useGetVarietyQuery } from '../../services/api/endpoints/catalogue';
@@ -36,7 +37,7 @@ export function VarietyScreen({
   const navigation = useNavigation();
   const query = useGetVarietyQuery({ varietyId: route.params.varietyId });
   const refreshControl = useRefreshControl(query.refetch);
-  const variety = query.currentData;
+  const variety = isNotFound(query) ? undefined : query.currentData;
   return (
     <Screen
       footer={variety && <VarietyActions variety={variety} />}
