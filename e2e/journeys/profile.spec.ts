@@ -34,6 +34,19 @@ test('Me shows the grower and the manager', async ({
   await app.checkAccessibility();
 });
 
+test('Back from My requests returns to Me', async ({
+  app,
+  page,
+  createGrower,
+}) => {
+  await openMe(app, await createGrower());
+  await page.getByTestId('me-requests').click();
+
+  await page.getByTestId('requests-screen').getByTestId('back').click();
+
+  await expect(page.getByTestId('me-name')).toBeVisible();
+});
+
 test('Me hides the sections that the permissions do not allow', async ({
   app,
   page,

@@ -11,7 +11,8 @@ interface RecordsMenuProps {
   summary: SummaryRead | undefined;
 }
 
-type RecordsScreen = 'Orders' | 'ProductionOrders' | 'Account' | 'Ledger';
+type RecordsScreen =
+  'Requests' | 'Orders' | 'ProductionOrders' | 'Account' | 'Ledger';
 
 function PaymentsDueChip({
   summary,
@@ -42,11 +43,7 @@ export function RecordsMenu({
         permission: 'shop',
         icon: 'document-text-outline',
         title: t('profile.requests'),
-        onPress: () =>
-          navigation.navigate('Tabs', {
-            screen: 'OrderTab',
-            params: { screen: 'Requests', initial: false, pop: true },
-          }),
+        onPress: () => openScreen('Requests'),
         testID: 'me-requests',
       },
       {
