@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { MenuRow } from '../../components/MenuRow';
+import { LegalMenuRow } from '../legal/LegalMenuRow';
 
 export function CompanyMenu(): ReactElement {
   const { t } = useTranslation();
@@ -15,18 +16,8 @@ export function CompanyMenu(): ReactElement {
         onPress={() => navigation.navigate('Contact')}
         testID="me-contact"
       />
-      <MenuRow
-        icon="lock-closed-outline"
-        title={t('profile.privacy')}
-        onPress={() => navigation.navigate('Privacy')}
-        testID="me-privacy"
-      />
-      <MenuRow
-        icon="reader-outline"
-        title={t('profile.terms')}
-        onPress={() => navigation.navigate('Terms')}
-        testID="me-terms"
-      />
+      <LegalMenuRow name="privacy" testID="me-privacy" />
+      <LegalMenuRow name="terms" testID="me-terms" />
     </RowCard>
   );
 }

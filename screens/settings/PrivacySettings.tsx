@@ -1,18 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RowCard } from '../../components/Card';
 import { SwitchRow } from '../../components/forms/SwitchRow';
-import { MenuRow } from '../../components/MenuRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useConfirm } from '../../components/sheets/ConfirmProvider';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { consentChanged, selectConsent } from '../../store/preferences';
+import { LegalMenuRow } from '../legal/LegalMenuRow';
 import { useReviewConsent } from '../legal/useReviewConsent';
 
 export function PrivacySettings(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const reviewConsent = useReviewConsent();
@@ -43,18 +41,8 @@ export function PrivacySettings(): ReactElement {
           }
           testID="settings-consent"
         />
-        <MenuRow
-          icon="lock-closed-outline"
-          title={t('auth.privacy')}
-          onPress={() => navigation.navigate('Privacy')}
-          testID="settings-privacy"
-        />
-        <MenuRow
-          icon="document-text-outline"
-          title={t('auth.terms')}
-          onPress={() => navigation.navigate('Terms')}
-          testID="settings-terms"
-        />
+        <LegalMenuRow name="privacy" testID="settings-privacy" />
+        <LegalMenuRow name="terms" testID="settings-terms" />
       </RowCard>
     </>
   );

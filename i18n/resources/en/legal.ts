@@ -29,12 +29,13 @@ export const legal = {
           'Browsing. The catalogue and articles need no account. Our server receives your network address and the page or search that you ask for, as it must to answer.',
           'Checking a code. We record the code, how often it was checked and when it was first checked, but not who checked it. When a code is unknown, we briefly keep your network address to stop people guessing codes.',
           'Applying to join. We keep your name, mobile number, region, planned scale and message so that a franchise manager can reply. We briefly keep your network address to stop automated applications.',
+          'SMS codes. When you ask for a code, we keep the mobile number for a day, whether or not it has an account, and briefly keep your network address, to limit how many codes are sent.',
           'Your grower account. We keep your account name, display name, mobile number, a hash of your password, your sessions and failed sign-ins, delivery addresses, purchase requests, orders, payment records and notifications, to carry out your franchise agreement.',
         ].join('\n'),
       },
       onPhone: {
         heading: 'What stays on your phone',
-        body: 'Your settings, cart, label draft, print history, application receipt and the pages saved for offline reading are stored on this phone. Your session is kept in the phone’s secure storage.',
+        body: 'Your settings, cart, label draft, printer settings, print history, application receipt and the pages saved for offline reading are stored on this phone. Your session is kept in the phone’s secure storage.',
       },
       permissions: {
         heading: 'Permissions',

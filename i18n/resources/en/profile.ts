@@ -8,8 +8,6 @@ export const profile = {
   labels: 'Label printing',
   contact: 'Contact us',
   join: 'Apply to join',
-  privacy: 'Privacy policy',
-  terms: 'Terms of use',
   depositsDue_one: '{{count}} deposit due',
   depositsDue_other: '{{count}} deposits due',
   paymentsDue_one: '{{count}} payment due',
