@@ -5,8 +5,19 @@ from types import GenericAlias
 from typing import Annotated, Any, Generic, TypeVar
 
 from pydantic import Field, TypeAdapter
+from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
-from sqlalchemy import BigInteger, Label, SQLColumnExpression, bindparam, tuple_
+from sqlalchemy import (
+    BigInteger,
+    ColumnElement,
+    Label,
+    SQLColumnExpression,
+    Text,
+    bindparam,
+    func,
+    literal_column,
+    tuple_,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.core.database import AnySelect, Database
@@ -111,6 +122,20 @@ async def fetch_page(
     return Page(items=[convert(row) for row in rows[: query.limit]], next_cursor=next_cursor)
 
 
+async def _fetch_page_rows(
+    database: Database,
+    statement: AnySelect,
+    keyset: Keyset,
+    query: PageQuery,
+    parameters: Mapping[str, Any],
+) -> tuple[list[dict[str, Any]], str | None]:
+    page_statement = _build_page_statement(statement, keyset, bool(query.cursor))
+    values = {**parameters, **_build_page_parameters(keyset, query)}
+    rows = await fetch_rows(database, page_statement, values)
+    next_cursor = keyset.encode_cursor(rows[query.limit - 1]) if len(rows) > query.limit else None
+    return rows[: query.limit], next_cursor
+
+
 async def fetch_page_directly(
     database: Database,
     statement: AnySelect,
@@ -121,9 +146,29 @@ async def fetch_page_directly(
     parameters: Mapping[str, Any],
 ) -> Page[ItemT]:
     """`fetch_page` through `fetch_rows`, for columns that match the item's fields."""
-    page_statement = _build_page_statement(statement, keyset, bool(query.cursor))
-    values = {**parameters, **_build_page_parameters(keyset, query)}
-    rows = await fetch_rows(database, page_statement, values)
-    next_cursor = keyset.encode_cursor(rows[query.limit - 1]) if len(rows) > query.limit else None
-    page = {"items": rows[: query.limit], "next_cursor": next_cursor}
+    rows, next_cursor = await _fetch_page_rows(database, statement, keyset, query, parameters)
+    page = {"items": rows, "next_cursor": next_cursor}
     return page_type.model_validate(page, by_alias=False, by_name=True)
+
+
+def select_as_json(statement: AnySelect) -> AnySelect:
+    """Make PostgreSQL render each row as a `Schema` would: camelCase keys and ids as strings."""
+    members: list[ColumnElement[Any]] = []
+    for name, column in statement.selected_columns.items():
+        value = column.cast(Text) if name.endswith("_id") else column
+        members += [literal_column(f"'{to_camel(name)}'"), value]
+    return statement.with_only_columns(func.json_build_object(*members).cast(Text).label("item"))
+
+
+async def fetch_json_page(
+    database: Database,
+    statement: AnySelect,
+    *,
+    keyset: Keyset,
+    query: PageQuery,
+    parameters: Mapping[str, Any],
+) -> str:
+    """Return a serialised `Page` of a `select_as_json` statement, without a model for each row."""
+    rows, next_cursor = await _fetch_page_rows(database, statement, keyset, query, parameters)
+    items = ",".join(row["item"] for row in rows)
+    return f'{{"items":[{items}],"nextCursor":{to_json(next_cursor).decode()}}}'

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Request
+from fastapi import APIRouter, Request, Response
 
 from lanyuan.auth.dependencies import ShopGrower
 from lanyuan.core.dependencies import Autocommit, Context, Now
@@ -12,13 +12,14 @@ _QUERY_PARSER = QueryParser(ShopQuery)
 router = APIRouter(tags=["shop"])
 
 
-@router.get("/shop", openapi_extra=_QUERY_PARSER.openapi_extra)
-async def list_shop_items(request: Request, grower: ShopGrower, context: Context) -> Page[ShopItem]:
+@router.get("/shop", response_model=Page[ShopItem], openapi_extra=_QUERY_PARSER.openapi_extra)
+async def list_shop_items(request: Request, grower: ShopGrower, context: Context) -> Response:
     """The specs that are bound to the grower, at the grower's prices."""
     query = _QUERY_PARSER.parse_query(request)
-    return await service.list_items(
+    content = await service.render_items_page(
         context.database, user_id=grower.id, query=query, now=context.clock.now()
     )
+    return Response(content, media_type="application/json")
 
 
 @router.get("/shop/filters")

@@ -12,7 +12,7 @@ from lanyuan.catalogue.search import build_search_condition, build_search_patter
 from lanyuan.core.clock import get_month
 from lanyuan.core.database import AnySelect, Database
 from lanyuan.core.direct_reads import fetch_session_rows
-from lanyuan.core.pagination import Keyset, Page, fetch_page_directly
+from lanyuan.core.pagination import Keyset, fetch_json_page, select_as_json
 from lanyuan.media.urls import build_thumbnail_url_column
 from lanyuan.shop.models import Binding
 from lanyuan.shop.schemas import ShopFilters, ShopItem, ShopQuery, ShopSeries
@@ -68,6 +68,7 @@ _FILTERS: dict[str, ColumnElement[bool]] = {
     "q": build_search_condition(_VARIETY.c.search_text),
     "spec_id": Binding.spec_id == any_(bindparam("spec_id", type_=ARRAY(BigInteger))),
 }
+_QUOTE_SPECS = _READ_ITEMS.where(_FILTERS["spec_id"])
 _KEYSET = Keyset(Binding.variety_id, Binding.spec_id)
 
 _COUNT_BY_SERIES = (
@@ -89,26 +90,26 @@ _READ_MONTHS = (
 
 @cache
 def _build_items_statement(*filter_names: str) -> AnySelect:
-    return _READ_ITEMS.where(*(_FILTERS[name] for name in filter_names))
+    return select_as_json(_READ_ITEMS).where(*(_FILTERS[name] for name in filter_names))
 
 
 def _build_parameters(user_id: int, now: datetime) -> dict[str, Any]:
     return {"user_id": user_id, "current_month": get_month(now)}
 
 
-async def list_items(
+async def render_items_page(
     database: Database, *, user_id: int, query: ShopQuery, now: datetime
-) -> Page[ShopItem]:
+) -> str:
+    """Return a `Page[ShopItem]` as JSON."""
     filters = {name: value for name in _FILTERS if (value := getattr(query, name))}
     parameters = _build_parameters(user_id, now) | filters
     if query.q:
         parameters["patterns"] = build_search_patterns(query.q)
-    return await fetch_page_directly(
+    return await fetch_json_page(
         database,
         _build_items_statement(*filters),
         keyset=_KEYSET,
         query=query,
-        page_type=Page[ShopItem],
         parameters=parameters,
     )
 
@@ -118,7 +119,7 @@ async def quote_specs(
 ) -> dict[int, ShopItem]:
     """Return the current terms by spec id. A spec that is not bound to the grower is absent."""
     parameters = _build_parameters(user_id, now) | {"spec_id": list(spec_ids)}
-    rows = await fetch_session_rows(session, _build_items_statement("spec_id"), parameters)
+    rows = await fetch_session_rows(session, _QUOTE_SPECS, parameters)
     return {row["spec_id"]: ShopItem.model_validate(row) for row in rows}
 
 

@@ -1,6 +1,8 @@
 import pytest
 
 from lanyuan.catalogue.models import Size, Stage
+from lanyuan.core.pagination import Page
+from lanyuan.shop.schemas import ShopItem
 
 
 async def list_spec_ids(client, **query):
@@ -34,6 +36,16 @@ async def test_item_has_the_growers_terms(factory, grower, grower_client):
             "qtyMultiple": 50,
         }
     ]
+
+
+async def test_database_renders_an_item_as_the_schema_does(factory, grower, grower_client):
+    variety = await factory.create_variety(name='"Quoted" \\ 红韵\n🌸')
+    await factory.create_binding(grower, await factory.create_spec(variety), months=[])
+
+    page = (await grower_client.get("/shop")).json()
+
+    assert page == Page[ShopItem].model_validate(page).model_dump(mode="json")
+    assert page["items"][0]["varietyName"] == variety.name
 
 
 async def test_spec_without_a_quote_is_listed(factory, grower, grower_client):
