@@ -82,6 +82,9 @@ export const textVariants = {
   badge: { fontFamily: fonts.bodyStrong, fontSize: 12, lineHeight: 16 },
 } satisfies Record<string, TextStyle>;
 
+/** Pinned text scales less than content, to leave the content room. */
+export const PINNED_FONT_SCALE = 1.4;
+
 export type TextVariant = keyof typeof textVariants;
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { ForbiddenView } from '../screens/auth/ForbiddenView';
 import { SignInForm } from '../screens/auth/SignInForm';
@@ -20,15 +19,13 @@ export function RouteGuard({
   children,
 }: RouteGuardProps): ReactElement {
   const user = useAppSelector(selectUser);
-  const isFocused = useIsFocused();
   const requirement = PROTECTED_ROUTES[routeName];
   if (requirement === undefined) {
     return children;
   }
   const isTabRoot = routeName === 'Shop';
   if (!user) {
-    // Only the focused route holds the form, so a typed password does not linger in hidden ones.
-    return <>{isFocused && <SignInForm isTabRoot={isTabRoot} />}</>;
+    return <SignInForm isTabRoot={isTabRoot} />;
   }
   if (
     requirement.permission &&

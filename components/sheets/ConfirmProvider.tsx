@@ -2,11 +2,14 @@ import {
   createContext,
   useCallback,
   useContext,
+  useEffect,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAppSelector } from '../../store/hooks';
+import { selectUserId } from '../../store/session';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Sheet } from './Sheet';
@@ -47,6 +50,11 @@ export function ConfirmProvider({
     options => new Promise(resolve => setConfirmation({ ...options, resolve })),
     [],
   );
+
+  // A question that is replaced, or whose account signs out, counts as declined.
+  useEffect(() => () => confirmation?.resolve(false), [confirmation]);
+  const userId = useAppSelector(selectUserId);
+  useEffect(() => setConfirmation(undefined), [userId]);
 
   const resolveConfirmation = (isConfirmed: boolean): void => {
     setConfirmation(undefined);

@@ -13,7 +13,7 @@ import { layout } from '../../styles/layout';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { QueryFallback, StaleDataNotice } from './QueryFallback';
-import type { PagedQueryState } from './queryState';
+import { isNotFound, type PagedQueryState } from './queryState';
 
 interface PagedListProps<Item> extends Pick<
   FlatListProps<Item>,
@@ -46,7 +46,7 @@ export function PagedList<Item>({
   const isOffline = useIsOffline();
   const pages = query.currentData?.pages;
   const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
-  if (items === undefined) {
+  if (items === undefined || isNotFound(query)) {
     return <QueryFallback query={query} skeleton={skeleton} />;
   }
 

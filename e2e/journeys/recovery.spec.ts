@@ -1,18 +1,19 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
+import { getSignInForm } from '../support/ordering';
 import { openFromMe, receiveSmsCode } from '../support/messaging';
 
 const NEW_PASSWORD = '蝴蝶兰 2025 new';
 
 async function submitPassword(page: Page, password: string) {
-  await page.getByTestId('sign-in-password').fill(password);
+  await getSignInForm(page).getByTestId('sign-in-password').fill(password);
   await Promise.all([
     page.waitForResponse(
       response =>
         response.url().endsWith('/auth/login') &&
         response.request().method() === 'POST',
     ),
-    page.getByTestId('sign-in-submit').click(),
+    getSignInForm(page).getByTestId('sign-in-submit').click(),
   ]);
 }
 
@@ -35,7 +36,9 @@ test('a grower resets the password and reaches the screen they came for', async 
   await app.openTab('order');
 
   await resetPassword(page, grower.phone);
-  await expect(page.getByTestId('sign-in-account')).toHaveValue(grower.account);
+  await expect(getSignInForm(page).getByTestId('sign-in-account')).toHaveValue(
+    grower.account,
+  );
   await submitPassword(page, NEW_PASSWORD);
 
   await expect(page.getByTestId('shop-screen')).toBeVisible();
@@ -45,11 +48,11 @@ test('a reset lifts the sign-in lock', async ({ app, page, createGrower }) => {
   const grower = await createGrower();
   await app.launch();
   await openFromMe(app, page, 'me-sign-in');
-  await page.getByTestId('sign-in-account').fill(grower.account);
+  await getSignInForm(page).getByTestId('sign-in-account').fill(grower.account);
   for (let attempt = 0; attempt < 5; attempt += 1) {
     await submitPassword(page, 'wrong');
   }
-  await expect(page.getByTestId('sign-in-lock')).toBeVisible();
+  await expect(getSignInForm(page).getByTestId('sign-in-lock')).toBeVisible();
 
   await resetPassword(page, grower.phone);
   await submitPassword(page, NEW_PASSWORD);
@@ -76,7 +79,9 @@ test('a grower recovers the account name by pasting the whole SMS', async ({
   );
   await app.checkAccessibility();
   await page.getByTestId('recovered-sign-in').click();
-  await expect(page.getByTestId('sign-in-account')).toHaveValue(grower.account);
+  await expect(getSignInForm(page).getByTestId('sign-in-account')).toHaveValue(
+    grower.account,
+  );
 });
 
 test('a wrong code is explained and the form keeps its input', async ({

@@ -2,6 +2,7 @@ import { expect, test } from '../support/fixtures';
 import {
   createRequest,
   getCartLine,
+  getSignInForm,
   openFilledCart,
   openShop,
   submitSignIn,
@@ -19,7 +20,7 @@ test('acceptance check 2: Order asks for sign-in and then opens Shop', async ({
   await app.launch();
 
   await app.openTab('order');
-  await expect(page.getByTestId('sign-in-screen')).toBeVisible();
+  await expect(getSignInForm(page)).toBeVisible();
   await app.checkAccessibility();
   await submitSignIn(page, grower);
 
@@ -107,9 +108,7 @@ test('a 401 keeps the cart for that account alone', async ({
   const revokeTokens = async (userId: string) => {
     await staff.patch(`/admin/growers/${userId}`, { password: newPassword });
     await app.switchAwayAndBack();
-    await expect(page.getByTestId('sign-in-screen')).toContainText(
-      'Your session has ended',
-    );
+    await expect(getSignInForm(page)).toContainText('Your session has ended');
   };
   await openFilledCart({ app, page }, owner, [3]);
 
@@ -151,4 +150,40 @@ test('Order tells a grower without the shop permission to ask the manager', asyn
   await expect(page.getByTestId('forbidden-screen')).toContainText(
     'Ask your franchise manager',
   );
+});
+
+test('reading the privacy policy keeps the typed account and clears the password', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.openTab('order');
+  await page.getByTestId('sign-in-account').fill('grower');
+  await page.getByTestId('sign-in-password').fill(WRONG_PASSWORD);
+
+  await page.getByTestId('sign-in-privacy').click();
+  await page.getByTestId('back').click();
+
+  await expect(page.getByTestId('sign-in-account')).toHaveValue('grower');
+  await expect(page.getByTestId('sign-in-password')).toHaveValue('');
+});
+
+test('an open confirmation closes when the session ends', async ({
+  app,
+  page,
+  staff,
+  createGrower,
+}) => {
+  const grower = await createGrower({ bindings: TWO_OFFERS });
+  const request = await createRequest(grower);
+  await app.launch({ as: grower, path: `/requests/${request.id}` });
+  await page.getByTestId('cancel-request').click();
+
+  await staff.patch(`/admin/growers/${grower.id}`, {
+    password: 'a-new-password-1',
+  });
+  await app.switchAwayAndBack();
+
+  await expect(getSignInForm(page)).toBeVisible();
+  await expect(page.getByTestId('confirm-sheet')).toHaveCount(0);
 });

@@ -71,13 +71,18 @@ export function getBindingPath(grower: TestGrower, index: number) {
   return `/admin/growers/${grower.id}/bindings/${grower.bindings[index].specId}`;
 }
 
+/** Each protected screen in the stack holds a form, of which one is visible. */
+export function getSignInForm(page: Page) {
+  return page.getByTestId('sign-in-screen').filter({ visible: true });
+}
+
 export async function submitSignIn(
   page: Page,
   { account, password }: { account: string; password: string },
 ) {
-  await page.getByTestId('sign-in-account').fill(account);
-  await page.getByTestId('sign-in-password').fill(password);
-  await page.getByTestId('sign-in-submit').click();
+  await getSignInForm(page).getByTestId('sign-in-account').fill(account);
+  await getSignInForm(page).getByTestId('sign-in-password').fill(password);
+  await getSignInForm(page).getByTestId('sign-in-submit').click();
 }
 
 export async function fillAddressForm(page: Page, contact: string) {

@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { makeStyles } from '@rneui/themed';
-import type { ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,11 +13,11 @@ import {
 } from '../../components/forms/ControlledTextField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { IconBadge } from '../../components/IconBadge';
+import { FooterHint } from '../../components/layout/FooterHint';
 import { BackHeader } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { MenuRow } from '../../components/MenuRow';
-import { Notice } from '../../components/Notice';
 import { formatMinutesAndSeconds } from '../../domain/dates';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useSubmitErrorHandler } from '../../hooks/useSubmitErrorHandler';
@@ -26,6 +26,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectWasExpired } from '../../store/session';
 import { layout } from '../../styles/layout';
 import { spacing } from '../../theme';
+import { LegalMenuRow } from '../legal/LegalMenuRow';
 import { useSignIn } from './useSignIn';
 
 interface SignInFormProps {
@@ -53,6 +54,9 @@ export function SignInForm({
     useWatch({ control: form.control, name: 'account' }),
   );
 
+  // The form stays mounted behind other screens; a typed password must not.
+  useFocusEffect(useCallback(() => () => form.resetField('password'), [form]));
+
   const submitForm = form.handleSubmit(async credentials => {
     const signInError = await signIn(credentials);
     if (signInError === null) {
@@ -65,16 +69,21 @@ export function SignInForm({
   const footer = (
     <>
       {error && (
-        <Notice
-          tone="error"
-          title={getErrorText(error)}
+        <FooterHint
+          color="error"
+          text={getErrorText(error)}
           testID="sign-in-error"
         />
       )}
       {lockSeconds > 0 && (
-        <AppText variant="label" color="error" testID="sign-in-lock">
-          {t('auth.locked', { time: formatMinutesAndSeconds(lockSeconds) })}
-        </AppText>
+        <FooterHint
+          color="error"
+          isLive={false}
+          text={t('auth.locked', {
+            time: formatMinutesAndSeconds(lockSeconds),
+          })}
+          testID="sign-in-lock"
+        />
       )}
       <SubmitButton
         title={t('auth.signIn')}
@@ -154,18 +163,8 @@ export function SignInForm({
             onPress={() => navigation.navigate('Join')}
             testID="sign-in-join"
           />
-          <MenuRow
-            icon="lock-closed-outline"
-            title={t('auth.privacy')}
-            onPress={() => navigation.navigate('Privacy')}
-            testID="sign-in-privacy"
-          />
-          <MenuRow
-            icon="document-text-outline"
-            title={t('auth.terms')}
-            onPress={() => navigation.navigate('Terms')}
-            testID="sign-in-terms"
-          />
+          <LegalMenuRow name="privacy" testID="sign-in-privacy" />
+          <LegalMenuRow name="terms" testID="sign-in-terms" />
         </RowCard>
       </ScrollContent>
     </Screen>

@@ -12,6 +12,4 @@ export const auth = {
   recoverAccount: 'Recover account',
   resetPassword: 'Reset password',
   join: 'No account? Apply to join',
-  privacy: 'Privacy policy',
-  terms: 'Terms of use',
 };

@@ -14,6 +14,4 @@ export const auth: ChineseResource<typeof english> = {
   recoverAccount: '找回账号',
   resetPassword: '重置密码',
   join: '还没有账号？申请加盟',
-  privacy: '隐私政策',
-  terms: '用户协议',
 };
