@@ -2,7 +2,7 @@ import { makeStyles } from '@rneui/themed';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { layout } from '../styles/layout';
-import { radii, sizes, spacing } from '../theme';
+import { PINNED_FONT_SCALE, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -45,6 +45,7 @@ export function ChoiceChip({
           variant="chip"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={PINNED_FONT_SCALE}
           style={layout.shrink}
         >
           {label}

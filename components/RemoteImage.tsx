@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useDevice } from '../hooks/useDevice';
 import { useIsOffline } from '../hooks/useIsOffline';
+import { layout } from '../styles/layout';
 import { radii } from '../theme';
 import { Icon } from './Icon';
 
@@ -36,11 +37,13 @@ export function RemoteImage({
   const hasFailed = failedAttemptKey === attemptKey;
   return (
     <View style={[styles.frame, style]} aria-hidden={label === undefined}>
-      <Icon
-        name={hasFailed ? 'image-outline' : 'flower-outline'}
-        size={24}
-        color={hasFailed ? 'muted' : 'border'}
-      />
+      <View style={layout.disabled}>
+        <Icon
+          name={hasFailed ? 'image-outline' : 'flower-outline'}
+          size={24}
+          color="muted"
+        />
+      </View>
       {path && !hasFailed ? (
         <Image
           source={{ uri: apiUrl + path, cache: 'force-cache' }}

@@ -34,7 +34,7 @@ export function PurchaseCard({
   testID,
 }: PurchaseCardProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatList, formatQuantities, formatShortMonth } =
+  const { formatDate, formatList, formatQuantities, formatMonth } =
     useFormatters();
   const varietyNames = [
     ...new Set(purchase.lines.map(line => line.varietyName)),
@@ -46,15 +46,17 @@ export function PurchaseCard({
         {statusChip}
       </View>
       <View style={layout.row}>
-        <Thumbnail path={purchase.lines[0]?.thumbnailUrl} />
+        <Thumbnail path={purchase.lines[0]?.thumbnailUrl} size={56} />
         <View style={layout.fill}>
           <AppText variant="label" numberOfLines={1}>
             {formatList(varietyNames)}
           </AppText>
           <AppText variant="caption" color="muted">
-            {t('ordering.requests.summary', {
-              quantity: formatQuantities(purchase.lines),
-              month: formatShortMonth(purchase.arrivalMonth),
+            {formatQuantities(purchase.lines)}
+          </AppText>
+          <AppText variant="caption" color="muted">
+            {t('ordering.requests.arrival', {
+              month: formatMonth(purchase.arrivalMonth),
             })}
           </AppText>
         </View>

@@ -4,7 +4,7 @@ import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { layout } from '../styles/layout';
-import { radii, sizes, spacing } from '../theme';
+import { PINNED_FONT_SCALE, radii, sizes, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -45,7 +45,11 @@ function ToastMessage({
           name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'}
           color="inversePrimary"
         />
-        <AppText color="onInverseSurface" style={[layout.fill, styles.message]}>
+        <AppText
+          maxFontSizeMultiplier={PINNED_FONT_SCALE}
+          color="onInverseSurface"
+          style={[layout.fill, styles.message]}
+        >
           {message}
         </AppText>
         {action && (
@@ -57,7 +61,12 @@ function ToastMessage({
             style={styles.action}
             testID="toast-action"
           >
-            <AppText variant="subheading" color="inversePrimary" align="center">
+            <AppText
+              maxFontSizeMultiplier={PINNED_FONT_SCALE}
+              variant="subheading"
+              color="inversePrimary"
+              align="center"
+            >
               {action.label}
             </AppText>
           </Touchable>

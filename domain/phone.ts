@@ -8,9 +8,9 @@ export function parseMobileNumber(text: string): string | null {
   return MOBILE_PATTERN.exec(compactText)?.[1] ?? null;
 }
 
-/** Groups a mobile number as 3-4-4 and returns other text unchanged. */
+/** Groups a mobile number as 3-4-4, with no-break spaces, and returns other text unchanged. */
 export function formatPhoneNumber(phone: string): string {
-  return phone.replace(/^(1\d{2})(\d{4})(\d{4})$/, '$1 $2 $3');
+  return phone.replace(/^(1\d{2})(\d{4})(\d{4})$/, '$1\u00a0$2\u00a0$3');
 }
 
 /** Dials the first number in `phoneText`, which may also hold opening hours or a second number. */

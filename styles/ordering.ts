@@ -12,9 +12,9 @@ export const useOrderingStyles = makeStyles(({ colors }) => ({
     alignItems: 'flex-start',
     columnGap: spacing.sm,
   },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  description: { flexGrow: 1, flexShrink: 1 },
   price: { alignItems: 'flex-end' },
-  rowAction: { minWidth: 72, paddingHorizontal: spacing.md },
+  rowAction: { minWidth: 72, paddingHorizontal: spacing.sm, gap: 2 },
   cartBar: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -29,6 +29,6 @@ export const useOrderingStyles = makeStyles(({ colors }) => ({
   cartLine: { gap: spacing.sm, paddingVertical: 14 },
   removeAction: { marginTop: -spacing.md, marginHorizontal: -spacing.md },
   months: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-  submitAction: { flexGrow: 1, maxWidth: 320 },
+  submitAction: { flexGrow: 1 },
   total: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PINNED_FONT_SCALE } from '../../theme';
 import { Icon } from '../Icon';
 import { IconAction } from '../IconAction';
 import { TextField } from './TextField';
@@ -29,6 +30,7 @@ export function SearchField({
       value={value}
       onChangeText={onChangeText}
       maxLength={MAX_SEARCH_LENGTH}
+      maxFontSizeMultiplier={PINNED_FONT_SCALE}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

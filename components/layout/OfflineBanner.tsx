@@ -6,7 +6,7 @@ import { toShanghaiDate } from '../../domain/dates';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { layout } from '../../styles/layout';
-import { spacing } from '../../theme';
+import { PINNED_FONT_SCALE, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
@@ -37,7 +37,7 @@ export function OfflineBanner({
         <AppText
           variant="caption"
           color="onInverseSurface"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={PINNED_FONT_SCALE}
           style={layout.fill}
         >
           {savedAt === undefined

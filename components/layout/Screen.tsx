@@ -67,7 +67,7 @@ export function Screen({
 
 const useStyles = makeStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  toolbar: { gap: spacing.sm, paddingBottom: spacing.xs },
+  toolbar: { gap: spacing.sm, paddingBottom: spacing.sm },
   footer: {
     backgroundColor: colors.surface,
     borderTopWidth: 1,

@@ -4,13 +4,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { layout } from '../../styles/layout';
-import { spacing } from '../../theme';
+import { PINNED_FONT_SCALE, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { IconAction } from '../IconAction';
-
-/** Headers are pinned, so they scale less than content and leave it room. */
-const MAX_FONT_SCALE = 1.4;
 
 interface TabHeaderProps {
   icon: IconName;
@@ -37,7 +34,7 @@ export function TabHeader({
             variant="title"
             color="primary"
             role="heading"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={PINNED_FONT_SCALE}
             style={layout.shrink}
           >
             {title}
@@ -47,7 +44,7 @@ export function TabHeader({
           <AppText
             variant="caption"
             color="muted"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={PINNED_FONT_SCALE}
           >
             {subtitle}
           </AppText>
@@ -81,7 +78,7 @@ export function BackHeader({ title, actions }: BackHeaderProps): ReactElement {
         color="primary"
         role="heading"
         numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={PINNED_FONT_SCALE}
         style={styles.backTitle}
       >
         {title}

@@ -221,3 +221,39 @@ defineScene('request-not-found', async ({ app, page }) => {
   });
   await expect(page.getByTestId('error-state')).toBeVisible();
 });
+
+const LONG_NAME = '大花型深紫红绒面双梗耐寒年宵花专用蝴蝶兰'.repeat(2);
+
+async function openShopWithLongNames(context: SceneContext) {
+  await context.page.route('**/shop?*', async route => {
+    const { items } = await (await route.fetch()).json();
+    await route.fulfill({
+      json: {
+        items: items.map((item: object) => ({
+          ...item,
+          varietyName: LONG_NAME,
+        })),
+      },
+    });
+  });
+  const grower = await context.createGrower({ bindings: TWO_OFFERS });
+  await openShop(context.app, grower);
+  await addToCart(context.page, grower, [100_000]);
+}
+
+defineScene('shop-long-names', openShopWithLongNames);
+
+defineScene('cart-long-names', async context => {
+  await openShopWithLongNames(context);
+  await context.page.getByTestId('cart-bar').click();
+  await expect(context.page.getByTestId('cart-address')).toBeVisible();
+});
+
+defineScene('crash', async context => {
+  await context.page.route('**/requests', route =>
+    route.fulfill({ json: { items: [{ id: '1' }] } }),
+  );
+  await openDemoShop(context);
+  await context.page.getByTestId('open-requests').click();
+  await expect(context.page.getByTestId('crash-screen')).toBeVisible();
+});

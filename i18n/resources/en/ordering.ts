@@ -93,6 +93,7 @@ export const ordering = {
   },
   requests: {
     title: 'My requests',
+    arrival: 'Arriving {{month}}',
     summary: '{{quantity}} · arriving {{month}}',
     emptyTitle: 'No purchase requests yet',
     emptyMessage: 'Submit your cart and follow its progress here.',

@@ -87,6 +87,7 @@ export const ordering: ChineseResource<typeof english> = {
   },
   requests: {
     title: '我的申请',
+    arrival: '{{month}}到货',
     summary: '{{quantity}} · {{month}}到货',
     emptyTitle: '还没有采购申请',
     emptyMessage: '提交后可在这里查看进度。',

@@ -11,6 +11,7 @@ import { useFormatters } from '../../../hooks/useFormatters';
 import { useIsOffline } from '../../../hooks/useIsOffline';
 import { layout } from '../../../styles/layout';
 import { useOrderingStyles } from '../../../styles/ordering';
+import { PINNED_FONT_SCALE } from '../../../theme';
 
 interface CartFooterProps {
   checkout: Checkout;
@@ -41,7 +42,11 @@ export function CartFooter({
       {disabledReason ? <FooterHint text={disabledReason} /> : null}
       <View style={layout.spread}>
         <View accessible style={styles.total}>
-          <AppText variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="caption"
+            color="muted"
+            maxFontSizeMultiplier={PINNED_FONT_SCALE}
+          >
             {t('ordering.total')} ·{' '}
             {formatQuantities(listQuantities(checkout.lines))}
           </AppText>

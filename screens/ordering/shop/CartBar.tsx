@@ -12,6 +12,7 @@ import { selectCart } from '../../../store/cart';
 import { useAppSelector } from '../../../store/hooks';
 import { layout } from '../../../styles/layout';
 import { useOrderingStyles } from '../../../styles/ordering';
+import { PINNED_FONT_SCALE } from '../../../theme';
 
 export function CartBar(): ReactElement | null {
   const { t } = useTranslation();
@@ -41,7 +42,7 @@ export function CartBar(): ReactElement | null {
           <AppText
             variant="chip"
             color="onPrimary"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={PINNED_FONT_SCALE}
             numberOfLines={1}
             style={layout.shrink}
           >
@@ -50,7 +51,7 @@ export function CartBar(): ReactElement | null {
           <Amount
             fen={getTotalFen(lines)}
             color="onPrimary"
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={PINNED_FONT_SCALE}
           />
         </View>
         <Icon name="chevron-forward" size={17} color="onPrimary" />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { Amount } from '../../../components/Amount';
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -22,6 +22,9 @@ import { QuantityHint } from '../QuantityHint';
 import { useOfferText } from '../useOfferText';
 import { useAddToCart } from './useAddToCart';
 
+/** With less room than this, the price moves below the description. */
+const MIN_DESCRIPTION_WIDTH = 110;
+
 interface ShopRowProps {
   item: ShopItem;
   width?: number;
@@ -34,6 +37,7 @@ export const ShopRow = memo(function ShopRowView({
 }: ShopRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useOrderingStyles();
+  const { fontScale } = useWindowDimensions();
   const navigation = useNavigation();
   const { formatSpec, formatUnit } = useFormatters();
   const { describeLine, describeMonths } = useOfferText();
@@ -73,7 +77,12 @@ export const ShopRow = memo(function ShopRowView({
       >
         <Thumbnail path={item.thumbnailUrl} size={60} />
         <View style={styles.summaryText}>
-          <View style={styles.description}>
+          <View
+            style={[
+              styles.description,
+              { flexBasis: MIN_DESCRIPTION_WIDTH * fontScale },
+            ]}
+          >
             <AppText variant="subheading">{item.varietyName}</AppText>
             <AppText variant="caption" color="muted">
               {formatSpec(item)}
