@@ -12,8 +12,10 @@ import { findSupportedLanguage } from '../../i18n';
 import { useGetStatementMutation } from '../../services/api/endpoints/finance';
 import { isApiError } from '../../services/api/errors';
 
-/** Excel reads a CSV file as UTF-8 only with this mark, which axios removes from the response. */
-const BYTE_ORDER_MARK = '\uFEFF';
+/** Excel reads a CSV file as UTF-8 only with a byte order mark, which the phone's text decoder may have removed. */
+function ensureByteOrderMark(text: string): string {
+  return text.replace(/^\uFEFF?/, '\uFEFF');
+}
 
 interface StatementActionProps {
   /** The month of the oldest loaded entry. */
@@ -37,7 +39,7 @@ export function StatementAction({
       await sharing.shareFile({
         fileName: t('finance.statement.fileName', { month }),
         mimeType: 'text/csv',
-        text: BYTE_ORDER_MARK + text,
+        text: ensureByteOrderMark(text),
       });
     } catch (error) {
       showToast({
