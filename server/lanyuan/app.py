@@ -4,6 +4,7 @@ from typing import Any
 
 from fastapi import FastAPI
 
+from lanyuan.auth.client_queues import ClientQueues
 from lanyuan.auth.middleware import StaffTokenMiddleware
 from lanyuan.core.context import AppContext
 from lanyuan.core.error_handlers import add_error_handlers
@@ -50,6 +51,7 @@ class Api(FastAPI):
 def create_app(context: AppContext) -> FastAPI:
     app = Api()
     app.state.context = context
+    app.state.client_queues = ClientQueues()
     app.state.response_cache = ResponseCache()
     add_error_handlers(app)
     app.add_middleware(StaffTokenMiddleware, context=context)

@@ -1,3 +1,4 @@
+from collections.abc import AsyncIterator
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -5,9 +6,9 @@ from fastapi.openapi.models import HTTPBearer
 from fastapi.security.base import SecurityBase
 from fastapi.security.utils import get_authorization_scheme_param
 
-from lanyuan.auth.sessions import Grower, authenticate_grower, authenticate_staff
+from lanyuan.auth.sessions import Grower, authenticate_grower, authenticate_staff, read_grower
 from lanyuan.core.audit import Actor
-from lanyuan.core.dependencies import get_context
+from lanyuan.core.dependencies import ClientAddress, Now, get_context
 from lanyuan.core.error_codes import ErrorCode
 from lanyuan.core.errors import ForbiddenError
 from lanyuan.users.models import Permission
@@ -35,6 +36,13 @@ class GrowerAuthentication(SecurityBase):
         return grower
 
 
+class SignOutAuthentication(GrowerAuthentication):
+    """Ignores app access, so that a signed-out token cannot work again when access returns."""
+
+    async def __call__(self, request: Request) -> Grower:
+        return await read_grower(await get_context(request), token=get_bearer_token(request))
+
+
 class StaffAuthentication(SecurityBase):
     model = HTTPBearer(description="The token from `POST /admin/login`.")
     scheme_name = "staffToken"
@@ -43,10 +51,19 @@ class StaffAuthentication(SecurityBase):
         return await authenticate_staff(await get_context(request), token=get_bearer_token(request))
 
 
+async def _wait_in_client_queue(
+    request: Request, client_address: ClientAddress, now: Now
+) -> AsyncIterator[None]:
+    async with request.app.state.client_queues.admit_call(client_address, now):
+        yield
+
+
+queue_password_check = Depends(_wait_in_client_queue, scope="function")
 require_staff = Depends(StaffAuthentication())
 
 CurrentStaff = Annotated[Actor, require_staff]
 CurrentGrower = Annotated[Grower, Depends(GrowerAuthentication())]
+SigningOutGrower = Annotated[Grower, Depends(SignOutAuthentication())]
 ShopGrower = Annotated[Grower, Depends(GrowerAuthentication(Permission.SHOP))]
 OrdersGrower = Annotated[Grower, Depends(GrowerAuthentication(Permission.ORDERS))]
 ProductionGrower = Annotated[Grower, Depends(GrowerAuthentication(Permission.PRODUCTION))]

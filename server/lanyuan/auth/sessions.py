@@ -142,8 +142,13 @@ async def _read_owner(
     raise _build_token_error()
 
 
+async def read_grower(context: AppContext, *, token: str) -> Grower:
+    """Return the owner of a valid token, even if app access is off."""
+    return Grower(**await _read_owner(context, token, Realm.GROWER, _READ_GROWER))
+
+
 async def authenticate_grower(context: AppContext, *, token: str) -> Grower:
-    grower = Grower(**await _read_owner(context, token, Realm.GROWER, _READ_GROWER))
+    grower = await read_grower(context, token=token)
     check_app_access(grower.app_access)
     return grower
 

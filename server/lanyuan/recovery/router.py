@@ -1,6 +1,6 @@
 from fastapi import APIRouter
 
-from lanyuan.auth.dependencies import CurrentGrower
+from lanyuan.auth.dependencies import CurrentGrower, queue_password_check
 from lanyuan.core.dependencies import ClientAddress, Context, Transaction
 from lanyuan.core.error_responses import declare_errors
 from lanyuan.recovery import codes, service
@@ -39,7 +39,12 @@ async def recover_account(proof: PhoneProof, context: Context) -> RecoveredAccou
     return RecoveredAccountRead(account=await service.recover_account(context, proof=proof))
 
 
-@router.post("/me/password", status_code=204, responses=declare_errors(423, 429))
+@router.post(
+    "/me/password",
+    dependencies=[queue_password_check],
+    status_code=204,
+    responses=declare_errors(423, 429),
+)
 async def change_password(change: PasswordChange, grower: CurrentGrower, context: Context) -> None:
     """Ends the account's other sessions."""
     await service.change_password(context, grower=grower, change=change)

@@ -115,6 +115,9 @@ async def test_grower_without_app_access_is_refused(connect_new_grower):
     client = await connect_new_grower(app_access=False)
     routes = list_routes("grower")
 
+    # Signing out needs only a valid token.
+    routes = [route for route in routes if route != "POST /auth/logout"]
+
     assert await collect_statuses(client, routes) == dict.fromkeys(routes, 403)
 
 

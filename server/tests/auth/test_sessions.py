@@ -25,6 +25,13 @@ async def test_sign_out_revokes_only_its_own_token(grower, grower_client, factor
     assert (await other_device.get("/me")).status_code == 200
 
 
+async def test_sign_out_works_while_app_access_is_off(factory, connect):
+    client = connect(await factory.sign_in(await factory.create_grower(app_access=False)))
+
+    assert (await client.post("/auth/logout")).status_code == 204
+    assert (await client.get("/me")).status_code == 401
+
+
 async def test_staff_sign_out_revokes_the_token(staff_client):
     statuses = [(await staff_client.post("/admin/logout")).status_code for _ in range(2)]
 
