@@ -3,6 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.admin.filters import build_filters
 from lanyuan.core.database import Database
+from lanyuan.core.direct_reads import fetch_session_rows
 from lanyuan.core.errors import NotFoundError
 from lanyuan.core.pagination import Keyset, Page, fetch_page, fetch_page_directly
 from lanyuan.orders.models import BALANCE_DUE_STATUSES, Order, OrderStatus
@@ -70,10 +71,10 @@ async def read_order(
 ) -> OrderRead:
     """With `owner_id` None, as for staff, read the order of any grower."""
     statement = _ORDER if owner_id is None else _OWN_ORDER
-    row = (await session.execute(statement, {"order_id": order_id, "user_id": owner_id})).first()
-    if row is None:
+    rows = await fetch_session_rows(session, statement, {"order_id": order_id, "user_id": owner_id})
+    if not rows:
         raise NotFoundError("Order", order_id)
-    order = OrderRead.model_validate(row)
+    order = OrderRead.model_validate(rows[0])
     if with_production:
         order.production_orders = await list_production_of_order(session, order_id=order_id)
     return order

@@ -3,6 +3,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.admin.filters import build_filters
 from lanyuan.core.database import Database
+from lanyuan.core.direct_reads import fetch_session_rows
 from lanyuan.core.errors import NotFoundError
 from lanyuan.core.pagination import Keyset, Page, fetch_page, fetch_page_directly
 from lanyuan.orders.models import Order, OrderStatus
@@ -62,7 +63,7 @@ async def list_all_production(
 async def list_production_of_order(
     session: AsyncSession, *, order_id: int
 ) -> list[ProductionOrderRead]:
-    rows = await session.execute(_OF_ORDER, {"order_id": order_id})
+    rows = await fetch_session_rows(session, _OF_ORDER, {"order_id": order_id})
     return [ProductionOrderRead.model_validate(row) for row in rows]
 
 

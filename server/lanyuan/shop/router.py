@@ -1,7 +1,7 @@
 from fastapi import APIRouter, Request, Response
 
 from lanyuan.auth.dependencies import ShopGrower
-from lanyuan.core.dependencies import Autocommit, Context, Now
+from lanyuan.core.dependencies import Context
 from lanyuan.core.pagination import Page
 from lanyuan.core.query_parameters import QueryParser
 from lanyuan.shop import service
@@ -23,6 +23,6 @@ async def list_shop_items(request: Request, grower: ShopGrower, context: Context
 
 
 @router.get("/shop/filters")
-async def get_shop_filters(grower: ShopGrower, session: Autocommit, now: Now) -> ShopFilters:
+async def get_shop_filters(grower: ShopGrower, context: Context) -> ShopFilters:
     """The series and months that occur in the grower's shop."""
-    return await service.get_filters(session, user_id=grower.id, now=now)
+    return await service.get_filters(context.database, user_id=grower.id, now=context.clock.now())

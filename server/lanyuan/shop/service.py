@@ -11,7 +11,7 @@ from lanyuan.catalogue.models import Series, Spec, Variety
 from lanyuan.catalogue.search import build_search_condition, build_search_patterns
 from lanyuan.core.clock import get_month
 from lanyuan.core.database import AnySelect, Database
-from lanyuan.core.direct_reads import fetch_session_rows
+from lanyuan.core.direct_reads import fetch_rows, fetch_session_rows
 from lanyuan.core.pagination import Keyset, fetch_json_page, select_as_json
 from lanyuan.media.urls import build_thumbnail_url_column
 from lanyuan.shop.models import Binding
@@ -80,7 +80,7 @@ _COUNT_BY_SERIES = (
     .order_by(Series.sort, Series.id)
 )
 _READ_MONTHS = (
-    select(_MONTH)
+    select(_MONTH.label("month"))
     .select_from(Binding)
     .where(_IS_OWN, _MONTH >= _CURRENT_MONTH)
     .distinct()
@@ -123,11 +123,12 @@ async def quote_specs(
     return {row["spec_id"]: ShopItem.model_validate(row) for row in rows}
 
 
-async def get_filters(session: AsyncSession, *, user_id: int, now: datetime) -> ShopFilters:
+async def get_filters(database: Database, *, user_id: int, now: datetime) -> ShopFilters:
     parameters = _build_parameters(user_id, now)
-    series_rows = (await session.execute(_COUNT_BY_SERIES, parameters)).all()
+    series_rows = await fetch_rows(database, _COUNT_BY_SERIES, parameters)
+    month_rows = await fetch_rows(database, _READ_MONTHS, parameters)
     return ShopFilters(
         series=[ShopSeries.model_validate(row) for row in series_rows],
-        months=list(await session.scalars(_READ_MONTHS, parameters)),
-        total_count=sum(row.spec_count for row in series_rows),
+        months=[row["month"] for row in month_rows],
+        total_count=sum(row["spec_count"] for row in series_rows),
     )

@@ -1,6 +1,7 @@
 """The public authenticity check."""
 
 from datetime import datetime, timedelta
+from types import SimpleNamespace
 from typing import Any
 
 from sqlalchemy import text
@@ -8,6 +9,7 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lanyuan.catalogue.queries import build_variety_summary
+from lanyuan.core.direct_reads import fetch_session_rows
 from lanyuan.core.errors import RateLimitedError
 from lanyuan.core.rate_limits import RateLimit
 from lanyuan.verification.schemas import VerificationRead, VerificationResult
@@ -72,12 +74,12 @@ async def verify_code(
         "max_hits": UNKNOWN_CODE_LIMIT.max_hits,
         "now": now,
     }
-    connection = await session.connection()
     try:
-        row = (await connection.execute(_COUNT_QUERY, parameters)).one()
+        (columns,) = await fetch_session_rows(session, _COUNT_QUERY, parameters)
     except IntegrityError:
         # A concurrent call stored the same key first, which rolled this count back.
-        row = (await connection.execute(_COUNT_QUERY, parameters)).one()
+        (columns,) = await fetch_session_rows(session, _COUNT_QUERY, parameters)
+    row = SimpleNamespace(**columns)
     if row.query_count is None:
         if row.retry_at is not None:
             message = f"The client queried {UNKNOWN_CODE_LIMIT.max_hits} unknown codes in a minute."
