@@ -14,7 +14,6 @@ import { storageStatusSlice } from './storageStatus';
 export function createRootReducer({ persistSlice }: Persistence) {
   return combineReducers({
     api: baseApi.reducer,
-    codeChecks: codeChecksSlice.reducer,
     network: networkSlice.reducer,
     storageStatus: storageStatusSlice.reducer,
     session: persistSlice('session', sessionSlice.reducer),
@@ -22,6 +21,7 @@ export function createRootReducer({ persistSlice }: Persistence) {
     cart: persistSlice('cart', cartReducer),
     labels: persistSlice('labels', labelsReducer),
     application: persistSlice('application', applicationReducer),
+    codeChecks: persistSlice('codeChecks', codeChecksSlice.reducer),
     publicQueries: persistSlice('publicQueries', publicQueriesSlice.reducer),
     privateQueries: persistSlice('privateQueries', privateQueriesSlice.reducer),
   });

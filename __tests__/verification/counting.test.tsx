@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { startCodeCheck } from '../../store/codeChecks';
 import { launchApp, pressInOrder } from '../support/app';
 import { createTestPhone } from '../support/phone';
 import { createNetworkError } from '../support/server';
@@ -76,4 +77,15 @@ test('returning to the Verify tab sends no query', async () => {
   await pressInOrder('result-check-another', 'tab-me', 'tab-verify');
 
   expect(getSentKeys(phone)).toHaveLength(1);
+});
+
+test('a code without a result keeps its key across a restart', async () => {
+  const phone = createTestPhone();
+  const { store, persistor } = await phone.startStore();
+  const firstCheck = store.dispatch(startCodeCheck(CODE));
+  await persistor.flush();
+
+  const { store: restartedStore } = await phone.startStore();
+
+  expect(restartedStore.dispatch(startCodeCheck(CODE))).toEqual(firstCheck);
 });

@@ -24,6 +24,7 @@ export const PERSIST_POLICIES = {
   cart: { storage: 'storage', version: 1 },
   labels: { storage: 'storage', version: 1 },
   application: { storage: 'storage', version: 1 },
+  codeChecks: { storage: 'storage', version: 1 },
   publicQueries: SAVED_QUERIES_POLICY,
   privateQueries: SAVED_QUERIES_POLICY,
 } satisfies Record<string, PersistPolicy>;

@@ -35,7 +35,7 @@ export const legal = {
       },
       onPhone: {
         heading: 'What stays on your phone',
-        body: 'Your settings, cart, label draft, printer settings, print history, application receipt and the pages saved for offline reading are stored on this phone. Your session is kept in the phone’s secure storage.',
+        body: 'Your settings, cart, label draft, printer settings, print history, application receipt, unfinished code checks and the pages saved for offline reading are stored on this phone. Your session is kept in the phone’s secure storage.',
       },
       permissions: {
         heading: 'Permissions',

@@ -35,7 +35,7 @@ export const legal: ChineseResource<typeof english> = {
       },
       onPhone: {
         heading: '保存在手机上的信息',
-        body: '您的设置、购物车、标签草稿、打印机设置、打印记录、加盟申请回执和供离线阅读的页面保存在本机。登录凭证保存在手机的安全存储中。',
+        body: '您的设置、购物车、标签草稿、打印机设置、打印记录、加盟申请回执、未完成的验真查询和供离线阅读的页面保存在本机。登录凭证保存在手机的安全存储中。',
       },
       permissions: {
         heading: '系统权限',
