@@ -12,11 +12,14 @@ export function needsListFallback(query: QueryState<unknown>): boolean {
 }
 
 /** Returns `query`, with the record `id` of the saved list as its data while `needsListFallback`. */
-export function applyListFallback<Item extends { id: string }>(
-  query: QueryState<Item>,
+export function applyListFallback<
+  Item extends { id: string },
+  Detail extends Item,
+>(
+  query: QueryState<Detail>,
   listQuery: QueryState<{ pages: Page<Item>[] }>,
   id: string,
-): QueryState<Item> {
+): QueryState<Item | Detail> {
   if (!needsListFallback(query)) {
     return query;
   }

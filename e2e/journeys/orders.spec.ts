@@ -124,6 +124,19 @@ test('offline, a production order that was never opened can print its labels', a
   await expect(page.getByTestId('print-labels')).toBeEnabled();
 });
 
+test('offline, an order that was never opened shows what is due', async ({
+  app,
+  page,
+}) => {
+  await openSection({ app, page }, getDemoAccount('qingzhou'), 'orders');
+  await page.getByTestId('order-card').first().waitFor();
+  await app.setOffline(true);
+
+  await page.getByTestId('order-card').first().click();
+
+  await expect(page.getByTestId('order-dueNow')).toContainText('¥32,340.00');
+});
+
 test('every section is readable after an offline restart', async ({
   app,
   page,

@@ -5,10 +5,10 @@ import { Amount } from '../../components/Amount';
 import { AppText } from '../../components/AppText';
 import { RowCard } from '../../components/Card';
 import { formatYuan } from '../../domain/money';
-import type { OrderRead } from '../../services/api/generated';
 import { layout } from '../../styles/layout';
 import { useOrderStyles } from '../../styles/orders';
 import type { ColorName } from '../../theme';
+import type { LoadedOrder } from './useOrderQuery';
 
 interface PaymentRowProps {
   name: 'deposit' | 'balance' | 'paid' | 'dueNow';
@@ -44,7 +44,7 @@ function PaymentRow({
   );
 }
 
-export function OrderPayments({ order }: { order: OrderRead }): ReactElement {
+export function OrderPayments({ order }: { order: LoadedOrder }): ReactElement {
   const { t } = useTranslation();
   const isBeforeReady =
     order.status === 'awaitingDeposit' || order.status === 'inProduction';
@@ -73,20 +73,24 @@ export function OrderPayments({ order }: { order: OrderRead }): ReactElement {
       <PaymentRow
         name="deposit"
         fen={order.depositFen}
-        progress={describeProgress(
-          order.depositFen,
-          order.depositPaidFen,
-          true,
-        )}
+        progress={
+          'depositPaidFen' in order
+            ? describeProgress(order.depositFen, order.depositPaidFen, true)
+            : undefined
+        }
       />
       <PaymentRow
         name="balance"
         fen={order.balanceFen}
-        progress={describeProgress(
-          order.balanceFen,
-          order.balancePaidFen,
-          !isBeforeReady,
-        )}
+        progress={
+          'balancePaidFen' in order
+            ? describeProgress(
+                order.balanceFen,
+                order.balancePaidFen,
+                !isBeforeReady,
+              )
+            : undefined
+        }
       />
       <PaymentRow name="paid" fen={order.paidFen} />
       <PaymentRow

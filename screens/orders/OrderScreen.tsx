@@ -14,7 +14,6 @@ import { SkeletonCards } from '../../components/states/skeletons';
 import { Timeline } from '../../components/Timeline';
 import { formatYuan } from '../../domain/money';
 import { useCallManagerAction } from '../../hooks/useCallManagerAction';
-import { useGetOrderQuery } from '../../services/api/endpoints/orders';
 import type { OrderRead } from '../../services/api/generated';
 import { layout } from '../../styles/layout';
 import { AddressSummary } from '../addresses/AddressSummary';
@@ -23,8 +22,30 @@ import { ProductionCard } from './ProductionCard';
 import { RecordLinks } from './RecordLinks';
 import { OrderStatusChip } from './statusChips';
 import { buildOrderTimeline } from './timelines';
+import { useOrderQuery, type LoadedOrder } from './useOrderQuery';
 
-function OrderDetails({ order }: { order: OrderRead }): ReactElement {
+function OrderProgress({ order }: { order: OrderRead }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      {' '}
+      {order.productionOrders.length > 0 && (
+        <SectionTitle title={t('orders.production.section')} />
+      )}
+      {order.productionOrders.map(production => (
+        <ProductionCard key={production.id} production={production} />
+      ))}
+      <SectionTitle title={t('orders.progress')} />
+      <Timeline steps={buildOrderTimeline(t, order)} testID="order-timeline" />
+      <SectionTitle title={t('ordering.deliverTo')} />
+      <Card style={layout.row}>
+        <AddressSummary address={order.address} />
+      </Card>
+    </>
+  );
+}
+
+function OrderDetails({ order }: { order: LoadedOrder }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -54,18 +75,11 @@ function OrderDetails({ order }: { order: OrderRead }): ReactElement {
           <LineItemRow key={line.specId} line={line} />
         ))}
       </RowCard>
-      {order.productionOrders.length > 0 && (
-        <SectionTitle title={t('orders.production.section')} />
+      {'history' in order ? (
+        <OrderProgress order={order} />
+      ) : (
+        <Notice tone="neutral" title={t('orders.progressOffline')} />
       )}
-      {order.productionOrders.map(production => (
-        <ProductionCard key={production.id} production={production} />
-      ))}
-      <SectionTitle title={t('orders.progress')} />
-      <Timeline steps={buildOrderTimeline(t, order)} testID="order-timeline" />
-      <SectionTitle title={t('ordering.deliverTo')} />
-      <Card style={layout.row}>
-        <AddressSummary address={order.address} />
-      </Card>
       <RecordLinks
         request={{ id: order.requestId, number: order.requestNumber }}
       />
@@ -78,7 +92,7 @@ export function OrderScreen({
 }: StaticScreenProps<{ orderId: string }>): ReactElement {
   const { t } = useTranslation();
   const callAction = useCallManagerAction();
-  const query = useGetOrderQuery({ orderId: route.params.orderId });
+  const query = useOrderQuery(route.params.orderId);
   const number = query.currentData?.number;
   return (
     <Screen

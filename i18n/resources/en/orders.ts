@@ -17,6 +17,7 @@ export const orders = {
   amountDue: '{{amount}} due now',
   dueMessage:
     'Pay as agreed with your manager. The payment shows here once finance has recorded it.',
+  progressOffline: 'Production and progress load when you are back online.',
   cancelledTitle: 'This order was cancelled',
   cancelledMessage:
     'Anything you had paid for it went back to your available amount.',

@@ -18,6 +18,7 @@ export const orders: ChineseResource<typeof english> = {
   dueNow: '当前应付',
   amountDue: '当前应付 {{amount}}',
   dueMessage: '请按与加盟经理约定的方式付款，财务入账后会显示在这里。',
+  progressOffline: '生产情况和进度将在联网后显示。',
   cancelledTitle: '此订单已取消',
   cancelledMessage: '如有已付款项，均已退回您的可用金额。',
   deposit: '定金',
