@@ -31,8 +31,6 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      // Phones do not hint fonts, and hinting distorts letter spacing.
-      args: ['--font-render-hinting=none'],
       executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
       // Phones do not snap glyphs to the pixel grid.
       args: ['--font-render-hinting=none'],
