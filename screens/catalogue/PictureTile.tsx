@@ -87,7 +87,7 @@ export function SkeletonTiles({
 const useStyles = makeStyles({
   rows: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
   tile: { padding: 0, gap: 0, overflow: 'hidden' },
-  text: { padding: 10 },
+  text: { paddingHorizontal: spacing.sm, paddingVertical: 10 },
   skeletonText: { gap: spacing.sm, paddingVertical: spacing.md },
   square: { borderRadius: 0 },
   badge: {
