@@ -1,5 +1,6 @@
 import {
   useNavigation,
+  type NavigationProp,
   type StaticScreenProps,
 } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
@@ -26,20 +27,21 @@ import { usePrinterReconnection } from './printers/usePrinterReconnection';
 import { PrintBar } from './printing/PrintBar';
 import { usePrintLabel } from './printing/usePrintLabel';
 
-type LabelsScreenProps = StaticScreenProps<
-  { prefill?: Partial<LabelFields> } | undefined
->;
+type LabelsParams = { prefill?: Partial<LabelFields> } | undefined;
 
-export function LabelsScreen({ route }: LabelsScreenProps): ReactElement {
+export function LabelsScreen({
+  route,
+}: StaticScreenProps<LabelsParams>): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const navigation =
+    useNavigation<NavigationProp<ReactNavigation.RootParamList, 'Labels'>>();
   const { font, hasFailed, retry } = useLabelFont();
   const prefill = route.params?.prefill;
   const { draft, updateDraft, form } = useLabelDraft(prefill);
   // Route parameters outlive a session, and would fill the form again for the next account.
   useEffect(() => {
     if (prefill) {
-      navigation.setParams({ prefill: undefined } as never);
+      navigation.setParams({ prefill: undefined });
     }
   }, [navigation, prefill]);
   const hasSaveFailed = useAppSelector(state =>

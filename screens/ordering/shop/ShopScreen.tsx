@@ -1,5 +1,6 @@
 import {
   useNavigation,
+  type NavigationProp,
   type StaticScreenProps,
 } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
@@ -30,14 +31,14 @@ import { ShopRow } from './ShopRow';
 const PAGE_SIZE = 50;
 const MIN_CARD_WIDTH = 320;
 
-type ShopScreenProps = StaticScreenProps<
-  { varietyId?: string; varietyName?: string } | undefined
->;
+type ShopParams = { varietyId?: string; varietyName?: string } | undefined;
 
-export function ShopScreen({ route }: ShopScreenProps): ReactElement {
+export function ShopScreen({
+  route,
+}: StaticScreenProps<ShopParams>): ReactElement {
   const { t } = useTranslation();
   const styles = useOrderingStyles();
-  const navigation = useNavigation();
+  const navigation = useNavigation<NavigationProp<{ Shop: ShopParams }>>();
   const search = useSearchText();
   const [filter, setFilter] = useState<ShopFilter>({});
   const { columnCount, columnWidth } = useColumns(MIN_CARD_WIDTH);
@@ -54,7 +55,7 @@ export function ShopScreen({ route }: ShopScreenProps): ReactElement {
     navigation.setParams({
       varietyId: undefined,
       varietyName: undefined,
-    } as never);
+    });
   const clearFilters = (): void => {
     setFilter({});
     search.setText('');
