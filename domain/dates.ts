@@ -24,8 +24,3 @@ export function toShanghaiDate(instant: Instant): string {
 export function toShanghaiTime(instant: Instant): string {
   return toShanghaiTimestamp(instant).slice(11, 16);
 }
-
-/** "14:05" for 845 seconds. */
-export function formatMinutesAndSeconds(totalSeconds: number): string {
-  return `${Math.floor(totalSeconds / 60)}:${String(totalSeconds % 60).padStart(2, '0')}`;
-}

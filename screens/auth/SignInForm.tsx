@@ -18,7 +18,6 @@ import { BackHeader } from '../../components/layout/headers';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollContent } from '../../components/layout/ScrollContent';
 import { MenuRow } from '../../components/MenuRow';
-import { formatMinutesAndSeconds } from '../../domain/dates';
 import { useErrorText } from '../../hooks/useErrorText';
 import { useSubmitErrorHandler } from '../../hooks/useSubmitErrorHandler';
 import type { Credentials } from '../../services/api/generated';
@@ -80,7 +79,8 @@ export function SignInForm({
           color="error"
           isLive={false}
           text={t('auth.locked', {
-            time: formatMinutesAndSeconds(lockSeconds),
+            minutes: Math.floor(lockSeconds / 60),
+            seconds: lockSeconds % 60,
           })}
           testID="sign-in-lock"
         />

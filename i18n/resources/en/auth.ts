@@ -8,7 +8,7 @@ export const auth = {
   password: 'Password',
   passwordRequired: 'Enter your password.',
   locked:
-    'Five wrong passwords. Try again in {{time}}, or reset your password.',
+    'Five wrong passwords. Try again in {{minutes}} min {{seconds}} s, or reset your password.',
   recoverAccount: 'Recover account',
   resetPassword: 'Reset password',
   join: 'No account? Apply to join',

@@ -10,7 +10,8 @@ export const auth: ChineseResource<typeof english> = {
   accountRequired: '请输入账号。',
   password: '密码',
   passwordRequired: '请输入密码。',
-  locked: '密码已连续输错 5 次，请在 {{time}} 后重试，或重置密码。',
+  locked:
+    '密码已连续输错 5 次，请在 {{minutes}} 分 {{seconds}} 秒后重试，或重置密码。',
   recoverAccount: '找回账号',
   resetPassword: '重置密码',
   join: '还没有账号？申请加盟',
