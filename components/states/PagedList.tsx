@@ -9,6 +9,7 @@ import {
 import { useColors } from '../../hooks/useColors';
 import { useIsOffline } from '../../hooks/useIsOffline';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { getPageItems } from '../../services/api/paging';
 import { layout } from '../../styles/layout';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -44,9 +45,9 @@ export function PagedList<Item>({
 }: PagedListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl(query.refetch);
   const isOffline = useIsOffline();
-  const pages = query.currentData?.pages;
-  const items = useMemo(() => pages?.flatMap(page => page.items), [pages]);
-  if (items === undefined || isNotFound(query)) {
+  const { currentData } = query;
+  const items = useMemo(() => getPageItems(currentData), [currentData]);
+  if (currentData === undefined || isNotFound(query)) {
     return <QueryFallback query={query} skeleton={skeleton} />;
   }
 

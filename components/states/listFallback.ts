@@ -1,5 +1,5 @@
 import { toApiError } from '../../services/api/errors';
-import type { Page } from '../../services/api/paging';
+import { getPageItems, type Page } from '../../services/api/paging';
 import type { QueryState } from './queryState';
 
 /** The record has no saved result of its own, and the server is unreachable. */
@@ -23,9 +23,9 @@ export function applyListFallback<
   if (!needsListFallback(query)) {
     return query;
   }
-  const currentData = listQuery.currentData?.pages
-    .flatMap(page => page.items)
-    .find(item => item.id === id);
+  const currentData = getPageItems(listQuery.currentData).find(
+    item => item.id === id,
+  );
   return {
     ...query,
     currentData,

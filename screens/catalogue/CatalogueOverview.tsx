@@ -29,8 +29,7 @@ export function CatalogueOverview({
     0,
     LATEST_ARTICLE_COUNT,
   );
-  const series =
-    seriesQuery.currentData?.pages.flatMap(page => page.items) ?? [];
+  const series = getPageItems(seriesQuery.currentData);
   const refetch = (): Promise<unknown> =>
     Promise.all([seriesQuery.refetch(), articlesQuery.refetch()]);
 

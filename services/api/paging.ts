@@ -1,6 +1,5 @@
 import type {
   EndpointBuilder,
-  InfiniteData,
   InfiniteQueryDefinition,
 } from '@reduxjs/toolkit/query';
 import { baseApi, type CacheTag } from './baseApi';
@@ -64,7 +63,7 @@ export function definePagedQuery<Arg, Result extends Page<unknown>>(
 
 /** Returns the items of all loaded pages. The array is new on each call, so memoise it on `data`. */
 export function getPageItems<Item>(
-  data: InfiniteData<Page<Item>, Cursor> | undefined,
+  data: { pages: Page<Item>[] } | undefined,
 ): Item[] {
   return data?.pages.flatMap(page => page.items) ?? [];
 }
