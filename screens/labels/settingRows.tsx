@@ -7,6 +7,7 @@ import { IconAction } from '../../components/IconAction';
 import { clamp, type Range } from '../../domain/labels/draft';
 import { useLabelStyles } from '../../styles/labels';
 import { layout } from '../../styles/layout';
+import { PINNED_FONT_SCALE } from '../../theme';
 
 interface SettingRowProps<Value> {
   label: string;
@@ -63,7 +64,7 @@ export function RangeRow({
           variant="subheading"
           align="center"
           aria-live="polite"
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={PINNED_FONT_SCALE}
           style={styles.settingValue}
           testID={testID}
         >

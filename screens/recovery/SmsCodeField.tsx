@@ -11,7 +11,7 @@ import { useInputAppearance } from '../../hooks/useInputAppearance';
 import type { PhoneProof } from '../../services/api/generated';
 import { useFieldStyles } from '../../styles/fields';
 import { layout } from '../../styles/layout';
-import { fonts, sizes, spacing } from '../../theme';
+import { fonts, PINNED_FONT_SCALE, sizes, spacing } from '../../theme';
 
 /** Room for a whole pasted SMS, from which the code is extracted. */
 const MAX_PASTE_LENGTH = 200;
@@ -69,7 +69,7 @@ export function SmsCodeField({
             accessibilityHint={error}
             placeholder={'·'.repeat(SMS_CODE_LENGTH)}
             tintColor={colors.primary}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={PINNED_FONT_SCALE}
             containerStyle={layout.fill}
             style={[fieldStyles.input, styles.digits]}
             testIDPrefix="recovery-code-"

@@ -12,7 +12,7 @@ import {
   type LabelFields,
 } from '../../../domain/labels/fields';
 import type { LabelFont } from '../../../domain/labels/font';
-import { useColors } from '../../../hooks/useColors';
+import { useInputAppearance } from '../../../hooks/useInputAppearance';
 import { useFieldStyles } from '../../../styles/fields';
 import { useLabelStyles } from '../../../styles/labels';
 import { layout } from '../../../styles/layout';
@@ -44,7 +44,7 @@ export function LabelFieldRow({
   const { t } = useTranslation();
   const styles = useLabelStyles();
   const fieldStyles = useFieldStyles();
-  const colors = useColors();
+  const appearance = useInputAppearance();
   const [isFocused, setIsFocused] = useState(false);
   const { field, fieldState } = useController({
     control,
@@ -96,8 +96,7 @@ export function LabelFieldRow({
               ? 'labels.form.required'
               : 'labels.form.optional',
           )}
-          placeholderTextColor={colors.muted}
-          cursorColor={colors.primary}
+          {...appearance}
           autoComplete="off"
           autoCorrect={false}
           maxFontSizeMultiplier={2}
